@@ -1,0 +1,11 @@
+import { Module } from '@nestjs/common';
+import { TerminusModule } from '@nestjs/terminus';
+import { DatabaseIndicator } from './database.indicator.js';
+import { ProbesController } from './probes.controller.js';
+
+@Module({
+  imports: [TerminusModule],
+  controllers: [ProbesController],
+  providers: [DatabaseIndicator],
+})
+export class ProbesModule {}
