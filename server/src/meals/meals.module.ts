@@ -1,0 +1,13 @@
+import { Module } from '@nestjs/common';
+import { QuotaModule } from '../quota/quota.module.js';
+import { MealsController } from './meals.controller.js';
+import { MealsRepository } from './meals.repository.js';
+import { MealsService } from './meals.service.js';
+
+@Module({
+  imports: [QuotaModule],
+  controllers: [MealsController],
+  providers: [MealsRepository, MealsService],
+  exports: [MealsService],
+})
+export class MealsModule {}

@@ -1,0 +1,11 @@
+import { z } from 'zod';
+
+export const quotaSchema = z
+  .object({
+    weekStart: z.iso.date(),
+    used: z.int(),
+    limit: z.int().nullable().describe('Null for Pro accounts, which have no limit'),
+    resetsAt: z.iso.datetime(),
+  })
+  .meta({ id: 'Quota' });
+export type Quota = z.infer<typeof quotaSchema>;

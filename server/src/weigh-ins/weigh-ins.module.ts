@@ -1,0 +1,13 @@
+import { Module } from '@nestjs/common';
+import { QuotaModule } from '../quota/quota.module.js';
+import { WeighInsController } from './weigh-ins.controller.js';
+import { WeighInsRepository } from './weigh-ins.repository.js';
+import { WeighInsService } from './weigh-ins.service.js';
+
+@Module({
+  imports: [QuotaModule],
+  controllers: [WeighInsController],
+  providers: [WeighInsRepository, WeighInsService],
+  exports: [WeighInsRepository],
+})
+export class WeighInsModule {}
