@@ -1,0 +1,5 @@
+export interface Clock {
+  now(): Date;
+  /** The phone's IANA time zone. */
+  getTimeZone(): string;
+}
