@@ -1,4 +1,11 @@
 import { Module } from '@nestjs/common';
+import { FoodCorrectionsRepository } from './food-corrections.repository.js';
+import { FoodsController } from './foods.controller.js';
+import { FoodsService } from './foods.service.js';
 
-@Module({})
+@Module({
+  controllers: [FoodsController],
+  providers: [FoodCorrectionsRepository, FoodsService],
+  exports: [FoodsService],
+})
 export class FoodsModule {}
