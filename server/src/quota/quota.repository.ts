@@ -18,13 +18,21 @@ export class QuotaRepository {
   }
 
   /** Atomically adds one log to week. Resolves to false when it already holds limit logs. */
-  async incrementUsage(userId: string, week: QuotaWeek, limit: number): Promise<boolean> {
+  async incrementUsage(
+    userId: string,
+    week: QuotaWeek,
+    logId: string,
+    limit: number,
+  ): Promise<boolean> {
     const { rowCount } = await this.database.client
       .insert(quotas)
-      .values({ ...week, userId, used: 1 })
+      .values({ ...week, userId, used: 1, chargedLogIds: [logId] })
       .onConflictDoUpdate({
         target: [quotas.userId, quotas.weekStart],
-        set: { used: sql`${quotas.used} + 1` },
+        set: {
+          used: sql`${quotas.used} + 1`,
+          chargedLogIds: sql`array_append(${quotas.chargedLogIds}, ${logId})`,
+        },
         setWhere: lt(quotas.used, limit),
       });
     return rowCount === 1;

@@ -17,16 +17,16 @@ export class QuotaService {
   ) {}
 
   async getQuota(user: UserRow): Promise<Quota> {
-    const { weekStart, used, resetsAt } = await this.getCurrentWeek(user);
+    const { weekStart, used, chargedLogIds, resetsAt } = await this.getCurrentWeek(user);
     const limit = user.plan === 'free' ? FREE_WEEKLY_LOG_LIMIT : null;
-    return { weekStart, used, limit, resetsAt: resetsAt.toISOString() };
+    return { weekStart, used, limit, resetsAt: resetsAt.toISOString(), chargedLogIds };
   }
 
   /** Call it in the transaction that saves the log: quota_exceeded then rolls the log back. */
-  async chargeLog(user: UserRow): Promise<void> {
+  async chargeLog(user: UserRow, logId: string = crypto.randomUUID()): Promise<void> {
     if (user.plan === 'pro') return;
     const week = await this.getCurrentWeek(user);
-    if (!(await this.repository.incrementUsage(user.id, week, FREE_WEEKLY_LOG_LIMIT))) {
+    if (!(await this.repository.incrementUsage(user.id, week, logId, FREE_WEEKLY_LOG_LIMIT))) {
       const message = `The free plan allows ${FREE_WEEKLY_LOG_LIMIT} logs a week`;
       throw new ApiError(HttpStatus.PAYMENT_REQUIRED, 'quota_exceeded', message);
     }

@@ -9,6 +9,7 @@ export const quotas = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
     weekStart: date().notNull(),
     used: integer().notNull(),
+    chargedLogIds: uuid().array().notNull().default([]),
     /** Fixed by the week's first log, so that a later change of time zone cannot move it. */
     resetsAt: timestamp({ withTimezone: true }).notNull(),
   },

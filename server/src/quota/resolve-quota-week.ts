@@ -13,5 +13,6 @@ export function resolveQuotaWeek(
   // After westward travel, the local calendar can still show the week that has already reset.
   const hasAlreadyReset = latestWeek?.weekStart === localWeekStart;
   const weekStart = hasAlreadyReset ? addDays(localWeekStart, 7) : localWeekStart;
-  return { weekStart, used: 0, resetsAt: toInstant(addDays(weekStart, 7), '00:00', timeZone) };
+  const resetsAt = toInstant(addDays(weekStart, 7), '00:00', timeZone);
+  return { weekStart, used: 0, chargedLogIds: [], resetsAt };
 }

@@ -1,0 +1,1 @@
+ALTER TABLE "quotas" ADD COLUMN "charged_log_ids" uuid[] DEFAULT '{}' NOT NULL;
