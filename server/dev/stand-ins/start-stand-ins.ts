@@ -4,6 +4,10 @@ import { fastify } from 'fastify';
 import { registerClockRoutes } from '../console/clock.routes.js';
 import { registerMessageRoutes } from '../console/messages.routes.js';
 import { PREVIEW_CORS_OPTIONS } from '../preview-cors.js';
+import {
+  buildLanguageModelEnvironment,
+  registerLanguageModelRoutes,
+} from './language-model/language-model.routes.js';
 import { startSmtpReceiver } from './smtp-receiver.js';
 import type { StandInContext } from './stand-in-context.js';
 import { registerTelephonyRoutes, TELEPHONY_ENVIRONMENT } from './telephony/telephony.routes.js';
@@ -27,6 +31,7 @@ export async function startStandIns(
   await server.register(registerMessageRoutes, context);
   await server.register(registerClockRoutes, context);
   await server.register(registerTelephonyRoutes, context);
+  await server.register(registerLanguageModelRoutes);
   const consoleUrl = await server.listen({ port: consolePort, host: '127.0.0.1' });
 
   return {
@@ -35,6 +40,7 @@ export async function startStandIns(
       SMTP_URL: smtpReceiver.url,
       TELEPHONY_BASE_URL: consoleUrl,
       ...TELEPHONY_ENVIRONMENT,
+      ...buildLanguageModelEnvironment(consoleUrl),
     },
     async close(): Promise<void> {
       await Promise.all([server.close(), smtpReceiver.close()]);
