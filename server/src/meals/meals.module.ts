@@ -1,11 +1,12 @@
 import { Module } from '@nestjs/common';
+import { MediaModule } from '../media/media.module.js';
 import { QuotaModule } from '../quota/quota.module.js';
 import { MealsController } from './meals.controller.js';
 import { MealsRepository } from './meals.repository.js';
 import { MealsService } from './meals.service.js';
 
 @Module({
-  imports: [QuotaModule],
+  imports: [MediaModule, QuotaModule],
   controllers: [MealsController],
   providers: [MealsRepository, MealsService],
   exports: [MealsService],

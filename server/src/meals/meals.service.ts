@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database.js';
 import { NotFoundError, ValidationError } from '../http/api-error.js';
 import { type Page, toPage } from '../http/pagination.js';
+import { PhotoStore } from '../media/photo-store.js';
 import { QuotaService } from '../quota/quota.service.js';
 import { Clock } from '../time/clock.js';
 import { toLocalDate } from '../time/local-date.js';
@@ -36,6 +37,7 @@ export class MealsService {
   constructor(
     private readonly repository: MealsRepository,
     private readonly quota: QuotaService,
+    private readonly photoStore: PhotoStore,
     private readonly database: Database,
     private readonly clock: Clock,
   ) {}
@@ -59,6 +61,7 @@ export class MealsService {
 
       const meal = toMeal(inserted, await this.repository.insertItems(user.id, body.id, items));
       assertSavedMealHasItems(meal);
+      await this.replacePhoto(user.id, null, meal.photoUrl);
       if (status === 'saved') await this.quota.chargeLog(user);
       return meal;
     });
@@ -108,6 +111,7 @@ export class MealsService {
       });
       const meal = await this.loadMeal(updated);
       assertSavedMealHasItems(meal);
+      await this.replacePhoto(user.id, stored.photoUrl, meal.photoUrl);
       if (isSavingDraft) await this.quota.chargeLog(user);
       return meal;
     });
@@ -118,6 +122,7 @@ export class MealsService {
     return this.database.runInTransaction(async () => {
       const stored = await this.getRowOrTombstone(user, id);
       if (stored.deletedAt) return;
+      await this.replacePhoto(user.id, stored.photoUrl, null);
       await this.repository.deleteItems(user.id, id);
       await this.repository.updateMeal(user.id, id, {
         text: null,
@@ -126,6 +131,16 @@ export class MealsService {
         deletedAt: this.clock.now(),
       });
     });
+  }
+
+  private async replacePhoto(
+    userId: string,
+    previousUrl: string | null,
+    nextUrl: string | null,
+  ): Promise<void> {
+    if (previousUrl === nextUrl) return;
+    if (previousUrl) await this.photoStore.releasePhoto(userId, previousUrl);
+    if (nextUrl) await this.photoStore.retainPhoto(userId, nextUrl);
   }
 
   private async loadMeal(row: MealLogRow): Promise<Meal> {

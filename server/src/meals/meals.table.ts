@@ -51,6 +51,9 @@ export const mealLogs = pgTable(
     primaryKey({ columns: [table.userId, table.id] }),
     index('meal_logs_eaten_at_idx').on(table.userId, table.eatenAt, table.id),
     index('meal_logs_local_date_idx').on(table.userId, table.localDate),
+    index('meal_logs_photo_idx')
+      .on(table.userId, table.photoUrl)
+      .where(sql`${table.photoUrl} is not null`),
     index('meal_logs_draft_idx')
       .on(table.userId)
       .where(sql`${table.status} = 'draft'`),
