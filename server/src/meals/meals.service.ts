@@ -62,7 +62,7 @@ export class MealsService {
       const meal = toMeal(inserted, await this.repository.insertItems(user.id, body.id, items));
       assertSavedMealHasItems(meal);
       await this.replacePhoto(user.id, null, meal.photoUrl);
-      if (status === 'saved') await this.quota.chargeLog(user);
+      if (status === 'saved') await this.quota.chargeLog(user, body.id);
       return meal;
     });
   }
@@ -112,7 +112,7 @@ export class MealsService {
       const meal = await this.loadMeal(updated);
       assertSavedMealHasItems(meal);
       await this.replacePhoto(user.id, stored.photoUrl, meal.photoUrl);
-      if (isSavingDraft) await this.quota.chargeLog(user);
+      if (isSavingDraft) await this.quota.chargeLog(user, id);
       return meal;
     });
   }
