@@ -1,0 +1,3 @@
+import { ensureDataset, OUTPUT_DIRECTORY } from '../writeDataset';
+
+ensureDataset(OUTPUT_DIRECTORY);
