@@ -1,7 +1,7 @@
+import type { GoalTerms } from '../forecast/engine/forecast-input.js';
 import { type Issue, ValidationError } from '../http/api-error.js';
 import type { LocalDate } from '../time/local-date.js';
 import type { GoalChoice } from './goals.dto.js';
-import type { GoalRow } from './goals.table.js';
 
 const MIN_GOAL_BMI = 18.5;
 const MIN_GOAL_DIFFERENCE_KG = 0.5;
@@ -13,8 +13,6 @@ interface GoalContext {
   heightCm: number;
   today: LocalDate;
 }
-
-export type GoalTerms = Pick<GoalRow, 'type' | 'startWeightKg' | 'targetWeightKg' | 'targetDate'>;
 
 function findTargetWeightIssue(
   targetWeightKg: number,

@@ -1,5 +1,13 @@
 import { Module } from '@nestjs/common';
-import { GoalsRepository } from './goals.repository.js';
+import { ForecastModule } from '../forecast/forecast.module.js';
+import { GoalsRepositoryModule } from './goals-repository.module.js';
+import { GoalsController } from './goals.controller.js';
+import { GoalsService } from './goals.service.js';
 
-@Module({ providers: [GoalsRepository], exports: [GoalsRepository] })
+@Module({
+  imports: [ForecastModule, GoalsRepositoryModule],
+  controllers: [GoalsController],
+  providers: [GoalsService],
+  exports: [GoalsRepositoryModule],
+})
 export class GoalsModule {}

@@ -26,6 +26,8 @@ export const goals = pgTable(
     targetWeightKg: numeric({ precision: 6, scale: 3, mode: 'number' }).notNull(),
     targetDate: date(),
     status: goalStatusEnum().notNull().default('active'),
+    reachedDate: date(),
+    celebratedAt: timestamp({ withTimezone: true }),
     createdAt: timestamp({ withTimezone: true }).notNull(),
     /** Null for the member's current goal, which stays current after it is reached. */
     replacedAt: timestamp({ withTimezone: true }),

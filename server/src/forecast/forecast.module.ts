@@ -1,0 +1,27 @@
+import { Module } from '@nestjs/common';
+import { GoalsRepositoryModule } from '../goals/goals-repository.module.js';
+import { TargetsModule } from '../targets/targets.module.js';
+import { ResultCacheRepository } from './cache/result-cache.repository.js';
+import { ResultCacheService } from './cache/result-cache.service.js';
+import { DailyLogsRepository } from './daily-logs.repository.js';
+import { ForecastContextService } from './forecast-context.service.js';
+import { ForecastController } from './forecast.controller.js';
+import { ForecastService } from './forecast.service.js';
+import { SnapshotsRepository } from './snapshots/snapshots.repository.js';
+import { SnapshotsService } from './snapshots/snapshots.service.js';
+
+@Module({
+  imports: [GoalsRepositoryModule, TargetsModule],
+  controllers: [ForecastController],
+  providers: [
+    DailyLogsRepository,
+    ForecastContextService,
+    ForecastService,
+    ResultCacheRepository,
+    ResultCacheService,
+    SnapshotsRepository,
+    SnapshotsService,
+  ],
+  exports: [DailyLogsRepository, ForecastContextService, ForecastService, ResultCacheService],
+})
+export class ForecastModule {}

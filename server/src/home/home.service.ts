@@ -1,0 +1,71 @@
+import { Injectable } from '@nestjs/common';
+import { summarizeDay } from '../days/summarize-day.js';
+import { ResultCacheService } from '../forecast/cache/result-cache.service.js';
+import { computeAdherence } from '../forecast/engine/adherence.js';
+import { roundKg } from '../forecast/engine/numbers.js';
+import { ForecastContextService } from '../forecast/forecast-context.service.js';
+import { ForecastService } from '../forecast/forecast.service.js';
+import { toCurrentGoal } from '../goals/goals.dto.js';
+import { MealsService } from '../meals/meals.service.js';
+import { QuotaService } from '../quota/quota.service.js';
+import { Clock } from '../time/clock.js';
+import type { UserRow } from '../users/users.table.js';
+import { computeExpectedRange } from '../weigh-ins/expected-range.js';
+import { toWeighIn } from '../weigh-ins/weigh-ins.dto.js';
+import type { HomeContent, Progress } from './home.dto.js';
+import { HomeRepository } from './home.repository.js';
+
+const MAX_DRAFT_COUNT = 10;
+
+@Injectable()
+export class HomeService {
+  constructor(
+    private readonly repository: HomeRepository,
+    private readonly contexts: ForecastContextService,
+    private readonly forecasts: ForecastService,
+    private readonly cache: ResultCacheService,
+    private readonly meals: MealsService,
+    private readonly quota: QuotaService,
+    private readonly clock: Clock,
+  ) {}
+
+  /** The result is as recent as user.inputVersion: after a write, pass a reloaded user. */
+  async getHome(user: UserRow): Promise<HomeContent> {
+    const [progress, quota] = await Promise.all([
+      this.getProgress(user),
+      this.quota.getQuota(user),
+    ]);
+    const { trendKg, latestWeighIn } = progress;
+    const expectedRange =
+      trendKg !== null && latestWeighIn
+        ? computeExpectedRange(trendKg, new Date(latestWeighIn.takenAt), this.clock.now())
+        : null;
+    return { ...progress, quota, expectedRange };
+  }
+
+  getProgress(user: UserRow): Promise<Progress> {
+    return this.cache.getResult(user, 'home', () => this.computeProgress(user));
+  }
+
+  private async computeProgress(user: UserRow): Promise<Progress> {
+    const [context, latestWeighIn, drafts, pendingReviewCount] = await Promise.all([
+      this.contexts.loadContext(user),
+      this.repository.findLatestWeighIn(user.id),
+      this.meals.listMeals(user, { status: 'draft', limit: MAX_DRAFT_COUNT }),
+      this.repository.countPendingWeighIns(user.id),
+    ]);
+    const result = await this.forecasts.createForecast(user.id, context);
+    const lastPoint = context.trend.at(-1);
+    return {
+      goal: toCurrentGoal(context),
+      forecast: result?.forecast ?? null,
+      trendKg: lastPoint ? roundKg(lastPoint.trendKg) : null,
+      insight: result?.insights[0] ?? null,
+      adherence: computeAdherence(context.intakes, context.targets, context.today),
+      today: summarizeDay(context, context.today),
+      latestWeighIn: latestWeighIn ? toWeighIn(latestWeighIn) : null,
+      draftMeals: drafts.items,
+      pendingReviewCount,
+    };
+  }
+}
