@@ -22,6 +22,8 @@ import {
   type MealQuery,
   mealQuerySchema,
   mealSchema,
+  type MealSuggestions,
+  mealSuggestionsSchema,
   type UpdateMeal,
   updateMealSchema,
 } from './meals.dto.js';
@@ -47,6 +49,12 @@ export class MealsController {
     @Query({ schema: mealQuerySchema }) query: MealQuery,
   ): Promise<Page<Meal>> {
     return this.meals.listMeals(user, query);
+  }
+
+  @Get('suggestions')
+  @RespondsWith(HttpStatus.OK, mealSuggestionsSchema)
+  getMealSuggestions(@CurrentUser() user: UserRow): Promise<MealSuggestions> {
+    return this.meals.getSuggestions(user);
   }
 
   @Get(':id')

@@ -101,6 +101,15 @@ export type Meal = z.infer<typeof mealSchema>;
 
 export const mealPageSchema = createPageSchema('MealPage', mealSchema);
 
+const mealSuggestionSchema = z
+  .object({ meal: mealSchema, logCount: z.int() })
+  .meta({ id: 'MealSuggestion' });
+
+export const mealSuggestionsSchema = z
+  .object({ frequent: z.array(mealSuggestionSchema), recent: z.array(mealSuggestionSchema) })
+  .meta({ id: 'MealSuggestions', description: 'Meals to repeat. No meal is in both lists.' });
+export type MealSuggestions = z.infer<typeof mealSuggestionsSchema>;
+
 export function toMeal(row: MealLogRow, items: MealItemRow[]): Meal {
   return { ...row, eatenAt: row.eatenAt.toISOString(), items };
 }

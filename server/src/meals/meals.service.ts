@@ -13,11 +13,16 @@ import {
   type Meal,
   type MealItemInput,
   type MealQuery,
+  type MealSuggestions,
   toMeal,
   type UpdateMeal,
 } from './meals.dto.js';
 import { MealsRepository } from './meals.repository.js';
 import type { MealLogRow } from './meals.table.js';
+import { selectSuggestions } from './select-suggestions.js';
+
+/** Suggestions come from the latest logs only, so their cost does not grow with history. */
+const SUGGESTION_LOG_COUNT = 100;
 
 function sumKcal(items: MealItemInput[]): number {
   const totalKcal = items.reduce((sum, item) => sum + (item.kcal ?? 0), 0);
@@ -70,6 +75,11 @@ export class MealsService {
   async listMeals(user: UserRow, query: MealQuery): Promise<Page<Meal>> {
     const rows = await this.repository.listMeals(user.id, query);
     return toPage(await this.loadMeals(user.id, rows), query.limit, (meal) => meal.eatenAt);
+  }
+
+  async getSuggestions(user: UserRow): Promise<MealSuggestions> {
+    const { items: latestMeals } = await this.listMeals(user, { limit: SUGGESTION_LOG_COUNT });
+    return selectSuggestions(latestMeals);
   }
 
   /** Completes rows with their items, in one query. */
