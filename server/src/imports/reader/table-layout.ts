@@ -1,0 +1,120 @@
+import { type ColumnRole, hasRole, INTAKE_WORDS, splitHeaderWords } from './header-vocabulary.js';
+import { parseDate } from './parse-date.js';
+import { splitQuantity } from './parse-quantity.js';
+import { extractTime } from './parse-time.js';
+import { findMassUnit, MASS_UNIT_WORDS } from './units.js';
+import { createWordSet, hasAnyWord } from './words.js';
+
+export interface Column {
+  index: number;
+  header: string;
+  words: string[];
+}
+
+/** The columns of one table, by role. A file can contain several tables. */
+export interface TableLayout {
+  columnCount: number;
+  /** Columns that can hold a row's date or time, most specific first. */
+  dates: Column[];
+  /** The year, month and day columns, if the table has all three. */
+  dateParts?: Column[];
+  /** Columns that name what a row records, such as "Weight", "Lunch" or "Exercise". */
+  categories: Column[];
+  weight?: Column;
+  /** Whole stones, where the weight column holds the remaining pounds. */
+  stones?: Column;
+  energy?: Column;
+  value?: Column;
+  unit?: Column;
+  timeZone?: Column;
+  utcOffset?: Column;
+  status?: Column;
+  exclusionFlag?: Column;
+}
+
+const DATE_ROLES: ColumnRole[] = ['date', 'timestamp', 'day', 'time'];
+const LIFTING_WORDS = createWordSet('reps repetitions wiederholungen');
+const FOOD_WORDS = createWordSet('meal food carbs carbohydrates');
+const EXPENDITURE_WORDS = createWordSet(
+  'distance distanz duration dauer speed pace heart reps bone visceral muscle',
+);
+
+function countQualifiers({ words }: Column): number {
+  return words.filter((word) => !hasRole([word], 'weight')).length;
+}
+
+function findWeightColumns(candidates: Column[]): Pick<TableLayout, 'weight' | 'stones'> {
+  const stones = candidates.find(({ words }) => findMassUnit(words) === 'st');
+  const [weight = stones] = candidates
+    .filter((column) => column !== stones)
+    .toSorted((left, right) => countQualifiers(left) - countQualifiers(right));
+  return weight && findMassUnit(weight.words) === 'lb' ? { weight, stones } : { weight };
+}
+
+/** Beside activity or body composition columns, a plain "Calories" column is energy burned. */
+function findEnergyColumn(candidates: Column[], tableWords: string[]): Column | undefined {
+  const hasIntakeWord = ({ words }: Column): boolean =>
+    hasAnyWord(words, INTAKE_WORDS) || words.at(-1) === 'in';
+  // "Food" alone holds kcal only where no other column does; otherwise it holds names.
+  const specific = candidates.filter(({ words }) => words.join(' ') !== 'food');
+  const columns = specific.length > 0 ? specific : candidates;
+  const isExpenditureTable =
+    hasAnyWord(tableWords, EXPENDITURE_WORDS) && !hasAnyWord(tableWords, FOOD_WORDS);
+  return columns.find(hasIntakeWord) ?? (isExpenditureTable ? undefined : columns[0]);
+}
+
+/** Returns undefined unless cells is a header row. */
+export function parseHeader(cells: string[]): TableLayout | undefined {
+  if (cells.length < 2 || cells.some((cell) => /^[\d.,]+$/.test(cell))) return undefined;
+  const columns = cells.map((header, index) => ({
+    index,
+    header,
+    words: splitHeaderWords(header),
+  }));
+  const findColumns = (role: ColumnRole): Column[] =>
+    columns.filter(({ words }) => hasRole(words, role));
+  const tableWords = columns.flatMap(({ words }) => words);
+  const weights = hasAnyWord(tableWords, LIFTING_WORDS) ? [] : findColumns('weight');
+
+  const dates = [...new Set(DATE_ROLES.flatMap(findColumns))];
+  const hasNamedWeight = weights.some(
+    ({ words }) => !words.every((word) => MASS_UNIT_WORDS.has(word)),
+  );
+  // Spreadsheets often leave the header of a leading date column empty.
+  if (dates.length === 0 && cells[0] === '' && hasNamedWeight) dates.push(...columns.slice(0, 1));
+  if (dates.length === 0) return undefined;
+
+  const [[year], [month], [day]] = [findColumns('year'), findColumns('month'), findColumns('day')];
+  return {
+    columnCount: cells.length,
+    dates,
+    dateParts: year && month && day && [year, month, day],
+    categories: findColumns('category'),
+    ...findWeightColumns(weights),
+    energy: findEnergyColumn(findColumns('energy'), tableWords),
+    value: findColumns('value')[0],
+    unit: findColumns('unit')[0],
+    timeZone: findColumns('timeZone')[0],
+    utcOffset: findColumns('utcOffset')[0],
+    status: findColumns('status')[0],
+    exclusionFlag: findColumns('exclusionFlag')[0],
+  };
+}
+
+/** Infers the layout of a file without a header from a row with a date and exactly one number. */
+export function inferLayout(cells: string[]): TableLayout | undefined {
+  const dates: Column[] = [];
+  const numbers: Column[] = [];
+  for (const [index, cell] of cells.entries()) {
+    const { time, remainder } = extractTime(cell);
+    const column = { index, header: '', words: [] };
+    if (time || parseDate(remainder)) dates.push(column);
+    else if (splitQuantity(cell)) numbers.push(column);
+  }
+  if (dates.length === 0 || numbers.length !== 1) return undefined;
+  return { columnCount: cells.length, dates, categories: [], weight: numbers[0] };
+}
+
+export function getCell(cells: string[], column: Column | undefined): string {
+  return (column && cells[column.index]) ?? '';
+}

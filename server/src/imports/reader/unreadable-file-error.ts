@@ -1,0 +1,11 @@
+import { HttpStatus } from '@nestjs/common';
+import { ApiError } from '../../http/api-error.js';
+
+type UnreadableFileCode =
+  'empty_file' | 'not_csv' | 'malformed_csv' | 'too_many_rows' | 'columns_not_found';
+
+export class UnreadableFileError extends ApiError {
+  constructor(code: UnreadableFileCode, message: string) {
+    super(HttpStatus.BAD_REQUEST, code, message);
+  }
+}
