@@ -1,5 +1,6 @@
-import { inferLayout, parseHeader, type TableLayout } from './table-layout.js';
+import { inferLayout } from './infer-layout.js';
 import { readRecords } from './read-records.js';
+import { parseHeader, type TableLayout } from './table-layout.js';
 import { UnreadableFileError } from './unreadable-file-error.js';
 
 interface FileFormat {
@@ -19,7 +20,7 @@ function getSampleLines(text: string): string[] {
 
   const maxLineCount = MAX_ROW_COUNT + 1;
   const lines = text.trimEnd().split(/[\r\n]+/, maxLineCount + 1);
-  if (text.includes('\0') || lines.some((line) => line.length > MAX_LINE_LENGTH)) {
+  if (lines[0]?.includes('\0') || lines.some((line) => line.length > MAX_LINE_LENGTH)) {
     throw new UnreadableFileError('not_csv', 'fileContent must be CSV or TSV text saved as UTF-8');
   }
   if (lines.length > maxLineCount) {
@@ -51,10 +52,7 @@ export async function detectFormat(text: string): Promise<FileFormat> {
     const rows = await readSampleRows(lines, delimiter);
     if (rows.some(isMeasurementHeader)) return { delimiter };
 
-    const firstRow = rows.find(
-      (cells) => !cells[0]?.startsWith('#') && cells.filter(Boolean).length > 1,
-    );
-    const inferredLayout = firstRow && inferLayout(firstRow);
+    const inferredLayout = inferLayout(rows);
     if (inferredLayout) headerlessFormat ??= { delimiter, inferredLayout };
   }
   if (headerlessFormat) return headerlessFormat;

@@ -43,7 +43,9 @@ const ROLE_VOCABULARY = {
       'poids peso vikt vægt vekt paino waga váha hmotnost вес',
       ...MASS_UNIT_WORDS,
     ),
-    qualifiers: createWordSet('body scale morning raw average avg corporal corporel corporeo'),
+    qualifiers: createWordSet(
+      'body scale morning raw average avg corporal corporel corporeo grams',
+    ),
   },
   energy: {
     keywords: createWordSet('energy energie energia energi', ...ENERGY_UNIT_WORDS, ...INTAKE_WORDS),
@@ -56,6 +58,10 @@ const ROLE_VOCABULARY = {
   unit: {
     keywords: createWordSet('unit units uom einheit unité unidad unità unidade eenheid enhet'),
     qualifiers: createWordSet('weight', ...MASS_UNIT_WORDS),
+  },
+  person: {
+    keywords: createWordSet('user member members person'),
+    qualifiers: createWordSet('family name id'),
   },
   status: { keywords: createWordSet('status') },
   exclusionFlag: {

@@ -50,7 +50,8 @@ export function parseDate(text: string): DateCandidates | undefined {
     return undefined;
   }
 
-  const numbers = text.replace(/^(\d{4})(\d\d)(\d\d)(?!\d)/, '$1-$2-$3').match(/\d+/g) ?? [];
+  const numbers =
+    text.replace(/^(\d{4})(\d\d)(\d\d)(?:\.0+)?(?!\d)/, '$1-$2-$3').match(/\d+/g) ?? [];
   const [first, second, third] = numbers;
   if (!first || !second || numbers.length > 3) return undefined;
 

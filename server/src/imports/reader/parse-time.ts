@@ -16,13 +16,17 @@ const TIME_PATTERN = new RegExp(
   'i',
 );
 
+/** A time such as 9.33.45 that follows a complete date. */
+const DOTTED_TIME_PATTERN = /(?<=\d[/.-]\d+[/.-]\d+,? )\d{1,2}(\.\d\d){1,2}$/;
+
 function toHourOfDay(hour: number, meridiem: string | undefined): number {
   if (!meridiem || hour > 12) return hour;
   return (hour % 12) + (meridiem.toLowerCase() === 'p' ? 12 : 0);
 }
 
-/** Splits text into its time of day, if it has a valid one, and the remaining text. */
-export function extractTime(text: string): { time?: TimeOfDay; remainder: string } {
+/** Splits cell into its time of day, if it has a valid one, and the remaining text. */
+export function extractTime(cell: string): { time?: TimeOfDay; remainder: string } {
+  const text = cell.replace(DOTTED_TIME_PATTERN, (time) => time.replaceAll('.', ':'));
   const match = TIME_PATTERN.exec(text);
   if (!match?.groups) return { remainder: text };
 

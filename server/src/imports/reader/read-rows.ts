@@ -4,13 +4,16 @@ import { hasRole, splitHeaderWords } from './header-vocabulary.js';
 import { readRecords } from './read-records.js';
 import { readTimestamp, type RowTimestamp } from './read-timestamp.js';
 import { readValues, type RowValues } from './read-values.js';
-import { parseHeader } from './table-layout.js';
+import { getCell, parseHeader } from './table-layout.js';
 import { findMassUnit, type MassUnit } from './units.js';
+import { UnreadableFileError } from './unreadable-file-error.js';
 
 /** A row with a date and at least one value. Its date order and unit may still be ambiguous. */
 export interface DataRow extends Pick<RowValues, 'weight' | 'energy'> {
   line: SourceLine;
   timestamp: RowTimestamp;
+  /** Who the row belongs to, in the export of a shared scale. */
+  person: string;
 }
 
 const MAX_EXCERPT_LENGTH = 80;
@@ -22,6 +25,16 @@ function findDeclaredUnit(cells: string[]): MassUnit | undefined {
     .map(splitHeaderWords)
     .filter((words) => hasRole(words, 'unit') || hasRole(words, 'weight'));
   return findMassUnit(declarations.flat());
+}
+
+function requireOnePerson(rows: DataRow[]): void {
+  const personCount = new Set(rows.map((row) => row.person).filter(Boolean)).size;
+  if (personCount > 1) {
+    throw new UnreadableFileError(
+      'multiple_people',
+      `fileContent has rows of ${personCount} people`,
+    );
+  }
 }
 
 /**
@@ -68,8 +81,9 @@ export async function readRows(
     else {
       if (skipReason) skippedRows.add(line, skipReason);
       if (weight) weight.unit ??= declaredUnit;
-      rows.push({ line, timestamp, weight, energy });
+      rows.push({ line, timestamp, weight, energy, person: getCell(cells, layout.person) });
     }
   }
+  requireOnePerson(rows);
   return rows;
 }

@@ -1,13 +1,9 @@
 import { type ColumnRole, hasRole, INTAKE_WORDS, splitHeaderWords } from './header-vocabulary.js';
-import { parseDate } from './parse-date.js';
-import { splitQuantity } from './parse-quantity.js';
-import { extractTime } from './parse-time.js';
 import { findMassUnit, MASS_UNIT_WORDS } from './units.js';
 import { createWordSet, hasAnyWord } from './words.js';
 
 export interface Column {
   index: number;
-  header: string;
   words: string[];
 }
 
@@ -28,6 +24,7 @@ export interface TableLayout {
   unit?: Column;
   timeZone?: Column;
   utcOffset?: Column;
+  person?: Column;
   status?: Column;
   exclusionFlag?: Column;
 }
@@ -41,6 +38,10 @@ const EXPENDITURE_WORDS = createWordSet(
 
 function countQualifiers({ words }: Column): number {
   return words.filter((word) => !hasRole([word], 'weight')).length;
+}
+
+function hasNameBesidesUnit({ words }: Column): boolean {
+  return words.some((word) => !MASS_UNIT_WORDS.has(word));
 }
 
 function findWeightColumns(candidates: Column[]): Pick<TableLayout, 'weight' | 'stones'> {
@@ -65,10 +66,9 @@ function findEnergyColumn(candidates: Column[], tableWords: string[]): Column | 
 
 /** Returns undefined unless cells is a header row. */
 export function parseHeader(cells: string[]): TableLayout | undefined {
-  if (cells.length < 2 || cells.some((cell) => /^[\d.,]+$/.test(cell))) return undefined;
+  if (cells.length < 2) return undefined;
   const columns = cells.map((header, index) => ({
     index,
-    header,
     words: splitHeaderWords(header),
   }));
   const findColumns = (role: ColumnRole): Column[] =>
@@ -76,13 +76,14 @@ export function parseHeader(cells: string[]): TableLayout | undefined {
   const tableWords = columns.flatMap(({ words }) => words);
   const weights = hasAnyWord(tableWords, LIFTING_WORDS) ? [] : findColumns('weight');
 
+  const energies = findColumns('energy');
   const dates = [...new Set(DATE_ROLES.flatMap(findColumns))];
-  const hasNamedWeight = weights.some(
-    ({ words }) => !words.every((word) => MASS_UNIT_WORDS.has(word)),
-  );
-  // Spreadsheets often leave the header of a leading date column empty.
-  if (dates.length === 0 && cells[0] === '' && hasNamedWeight) dates.push(...columns.slice(0, 1));
-  if (dates.length === 0) return undefined;
+
+  // Spreadsheets often leave a leading date column unnamed, or keep figures beside the header.
+  const hasNumber = cells.some((cell) => /^[\d.,]+$/.test(cell));
+  const hasUnnamedDate = cells[0] === '' && !hasNumber && weights.some(hasNameBesidesUnit);
+  if (dates.length === 0 && hasUnnamedDate) dates.push(...columns.slice(0, 1));
+  if (dates.length === 0 || (hasNumber && weights.length + energies.length === 0)) return undefined;
 
   const [[year], [month], [day]] = [findColumns('year'), findColumns('month'), findColumns('day')];
   return {
@@ -91,28 +92,15 @@ export function parseHeader(cells: string[]): TableLayout | undefined {
     dateParts: year && month && day && [year, month, day],
     categories: findColumns('category'),
     ...findWeightColumns(weights),
-    energy: findEnergyColumn(findColumns('energy'), tableWords),
+    energy: findEnergyColumn(energies, tableWords),
     value: findColumns('value')[0],
     unit: findColumns('unit')[0],
     timeZone: findColumns('timeZone')[0],
     utcOffset: findColumns('utcOffset')[0],
+    person: findColumns('person')[0],
     status: findColumns('status')[0],
     exclusionFlag: findColumns('exclusionFlag')[0],
   };
-}
-
-/** Infers the layout of a file without a header from a row with a date and exactly one number. */
-export function inferLayout(cells: string[]): TableLayout | undefined {
-  const dates: Column[] = [];
-  const numbers: Column[] = [];
-  for (const [index, cell] of cells.entries()) {
-    const { time, remainder } = extractTime(cell);
-    const column = { index, header: '', words: [] };
-    if (time || parseDate(remainder)) dates.push(column);
-    else if (splitQuantity(cell)) numbers.push(column);
-  }
-  if (dates.length === 0 || numbers.length !== 1) return undefined;
-  return { columnCount: cells.length, dates, categories: [], weight: numbers[0] };
 }
 
 export function getCell(cells: string[], column: Column | undefined): string {

@@ -3,7 +3,12 @@ import { createWordSet, hasAnyWord } from './words.js';
 export const POUNDS_PER_STONE = 14;
 const KG_PER_POUND = 0.45359237;
 
-export const KG_PER_UNIT = { kg: 1, lb: KG_PER_POUND, st: POUNDS_PER_STONE * KG_PER_POUND };
+export const KG_PER_UNIT = {
+  g: 0.001,
+  kg: 1,
+  lb: KG_PER_POUND,
+  st: POUNDS_PER_STONE * KG_PER_POUND,
+};
 export const KCAL_PER_UNIT = { kcal: 1, kJ: 1 / 4.184 };
 
 export type MassUnit = keyof typeof KG_PER_UNIT;
@@ -23,6 +28,7 @@ export const ENERGY_UNIT_WORDS = new Set([...KJ_WORDS, ...KCAL_WORDS]);
 
 export function findMassUnit(words: string[]): MassUnit | undefined {
   if (hasAnyWord(words, STONE_WORDS)) return 'st';
+  if (words.includes('grams')) return 'g';
   const isKg = hasAnyWord(words, KG_WORDS);
   // A header such as "Weight (kg/lb)" states no unit.
   if (isKg === hasAnyWord(words, POUND_WORDS)) return undefined;
