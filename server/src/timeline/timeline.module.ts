@@ -1,4 +1,13 @@
 import { Module } from '@nestjs/common';
+import { DaysModule } from '../days/days.module.js';
+import { MealsModule } from '../meals/meals.module.js';
+import { TimelineController } from './timeline.controller.js';
+import { TimelineRepository } from './timeline.repository.js';
+import { TimelineService } from './timeline.service.js';
 
-@Module({})
+@Module({
+  imports: [DaysModule, MealsModule],
+  controllers: [TimelineController],
+  providers: [TimelineRepository, TimelineService],
+})
 export class TimelineModule {}
