@@ -1,0 +1,13 @@
+import type { Database } from '../../src/database/database.js';
+import { toLocalDate } from '../../src/time/local-date.js';
+import { generateLogs } from './generate-logs.js';
+import { PERSONAS } from './personas.js';
+import { seedAccount } from './seed-account.js';
+
+export async function seedPersonas(database: Database, now: Date): Promise<void> {
+  for (const persona of PERSONAS) {
+    await seedAccount(database, persona, now, ({ createdAt, timeZone }) =>
+      generateLogs(persona, toLocalDate(createdAt, timeZone), toLocalDate(now, timeZone), timeZone),
+    );
+  }
+}
