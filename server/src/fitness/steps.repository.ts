@@ -1,0 +1,34 @@
+import { Injectable } from '@nestjs/common';
+import { and, between, eq, sql } from 'drizzle-orm';
+import { Database } from '../database/database.js';
+import type { LocalDate } from '../time/local-date.js';
+import { dailySteps, type DailyStepsRow } from './fitness.table.js';
+
+@Injectable()
+export class StepsRepository {
+  constructor(private readonly database: Database) {}
+
+  /** A day's count is the platform's total, so it replaces the stored one. */
+  async upsertSteps(rows: DailyStepsRow[]): Promise<void> {
+    if (rows.length === 0) return;
+    await this.database.client
+      .insert(dailySteps)
+      .values(rows)
+      .onConflictDoUpdate({
+        target: [dailySteps.userId, dailySteps.date],
+        set: {
+          count: sql`excluded.count`,
+          sourceApp: sql`excluded.source_app`,
+          sourceIcon: sql`excluded.source_icon`,
+        },
+      });
+  }
+
+  listSteps(userId: string, fromDate: LocalDate, toDate: LocalDate): Promise<DailyStepsRow[]> {
+    return this.database.client
+      .select()
+      .from(dailySteps)
+      .where(and(eq(dailySteps.userId, userId), between(dailySteps.date, fromDate, toDate)))
+      .orderBy(dailySteps.date);
+  }
+}
