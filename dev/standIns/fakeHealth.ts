@@ -1,11 +1,11 @@
 import { parseISO } from 'date-fns/parseISO';
 import { randomUUID } from 'expo-crypto';
+import type { HealthBatch } from '@/api/generated/client.schemas';
 import {
   type ChangeFeedRecordType,
   type Health,
   HEALTH_RECORD_TYPES,
   type HealthAvailability,
-  type HealthRecords,
   type HealthRecordType,
   type TimeRange,
 } from '@/services/health/health.types';
@@ -13,7 +13,7 @@ import type { Permission } from '@/services/permission/permission.types';
 
 export interface FakeHealth extends Health {
   /** Adds or deletes records, as another app would. */
-  writeRecords(records: HealthRecords): void;
+  writeRecords(records: HealthBatch): void;
   setAvailability(availability: HealthAvailability): void;
   /** Limits what a granted permission covers. */
   setGrantedRecordTypes(recordTypes: HealthRecordType[]): void;
@@ -30,10 +30,10 @@ function isInRange(timestamp: string, { start, end }: TimeRange): boolean {
 }
 
 function selectRecords(
-  changes: HealthRecords[],
+  changes: HealthBatch[],
   recordType: HealthRecordType,
   range: TimeRange,
-): HealthRecords {
+): HealthBatch {
   const deletedIds = new Set(changes.flatMap((change) => change.deletedExternalIds ?? []));
   switch (recordType) {
     case 'weighIns':
@@ -61,7 +61,7 @@ function selectRecords(
 
 /** An in-memory Health Connect. Tokens issued before a reload count as expired. */
 export function createFakeHealth(permission: Permission): FakeHealth {
-  const changes: HealthRecords[] = [];
+  const changes: HealthBatch[] = [];
   const positionsByToken = new Map<string, FeedPosition>();
   let availability: HealthAvailability = 'available';
   let grantedRecordTypes: HealthRecordType[] = [...HEALTH_RECORD_TYPES];

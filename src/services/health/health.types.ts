@@ -1,3 +1,4 @@
+import type { HealthBatch } from '@/api/generated/client.schemas';
 import type { Permission } from '../permission/permission.types';
 
 export const HEALTH_RECORD_TYPES = ['weighIns', 'workouts', 'steps'] as const;
@@ -9,47 +10,13 @@ export type ChangeFeedRecordType = Exclude<HealthRecordType, 'steps'>;
 export type HealthPlatform = 'appleHealth' | 'healthConnect';
 export type HealthAvailability = 'available' | 'install_required' | 'unsupported';
 
-export interface HealthWeighIn {
-  externalId: string;
-  weightKg: number;
-  takenAt: string;
-  timeZone?: string;
-  sourceId?: string;
-  sourceApp?: string;
-}
-
-export interface HealthWorkout {
-  externalId: string;
-  type: string;
-  isIndoor?: boolean;
-  start: string;
-  durationMin: number;
-  kcal?: number | null;
-  timeZone?: string;
-  sourceId?: string;
-  sourceApp?: string;
-}
-
-export interface HealthSteps {
-  date: string;
-  count: number;
-  sourceApp?: string;
-}
-
-export interface HealthRecords {
-  weighIns?: HealthWeighIn[];
-  workouts?: HealthWorkout[];
-  steps?: HealthSteps[];
-  deletedExternalIds?: string[];
-}
-
 export interface TimeRange {
   start: Date;
   end: Date;
 }
 
 export interface ChangePage {
-  records: HealthRecords;
+  records: HealthBatch;
   nextToken: string;
   hasMore: boolean;
 }
@@ -69,7 +36,7 @@ export interface Health {
   getAvailability(): Promise<HealthAvailability>;
   getReadableRecordTypes(): Promise<HealthRecordType[]>;
   /** Reads every record in range. For steps, range must start and end at local midnight. */
-  readRecords(recordType: HealthRecordType, range: TimeRange): Promise<HealthRecords>;
+  readRecords(recordType: HealthRecordType, range: TimeRange): Promise<HealthBatch>;
   /** Absent where the library reports no changes; callers then read recent days again. */
   changeFeed?: ChangeFeed;
   /** Opens the health store's access settings, or its store page when it must be installed. */

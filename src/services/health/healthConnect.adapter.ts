@@ -13,6 +13,7 @@ import {
   requestPermission as requestRecordPermissions,
   SdkAvailabilityStatus,
 } from 'react-native-health-connect';
+import type { HealthBatch } from '@/api/generated/client.schemas';
 import type { PermissionStatus } from '../permission/permission.types';
 import {
   type ChangeFeedRecordType,
@@ -20,7 +21,6 @@ import {
   type Health,
   HEALTH_RECORD_TYPES,
   type HealthAvailability,
-  type HealthRecords,
   type HealthRecordType,
   type TimeRange,
 } from './health.types';
@@ -100,7 +100,7 @@ async function readAllPages<Type extends RecordType>(
   return records;
 }
 
-async function readRecords(recordType: HealthRecordType, range: TimeRange): Promise<HealthRecords> {
+async function readRecords(recordType: HealthRecordType, range: TimeRange): Promise<HealthBatch> {
   const timeRangeFilter = {
     operator: 'between',
     startTime: range.start.toISOString(),

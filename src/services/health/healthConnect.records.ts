@@ -5,7 +5,7 @@ import {
   type Metadata,
   type RecordResult,
 } from 'react-native-health-connect';
-import type { HealthSteps, HealthWeighIn, HealthWorkout } from './health.types';
+import type { HealthSteps, HealthWeighIn, HealthWorkout } from '@/api/generated/client.schemas';
 
 /** Records carry only a package name. The server uses this name for packages it does not know. */
 const DEFAULT_SOURCE_APP = 'Health Connect';

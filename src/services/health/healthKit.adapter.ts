@@ -1,11 +1,11 @@
 import { Linking } from 'react-native';
 import HealthKit, { type HealthKitPermissions, type HealthStatusResult } from 'react-native-health';
+import type { HealthBatch } from '@/api/generated/client.schemas';
 import type { PermissionStatus } from '../permission/permission.types';
 import {
   type Health,
   HEALTH_RECORD_TYPES,
   type HealthAvailability,
-  type HealthRecords,
   type HealthRecordType,
   type TimeRange,
 } from './health.types';
@@ -63,7 +63,7 @@ async function requestPermission(): Promise<PermissionStatus> {
   return 'granted';
 }
 
-async function readRecords(recordType: HealthRecordType, range: TimeRange): Promise<HealthRecords> {
+async function readRecords(recordType: HealthRecordType, range: TimeRange): Promise<HealthBatch> {
   const dates = {
     startDate: range.start.toISOString(),
     // The statistics query includes the bucket that contains endDate.

@@ -1,6 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { parseISO } from 'date-fns/parseISO';
-import type { HealthSteps, HealthWeighIn, HealthWorkout } from './health.types';
+import type { HealthSteps, HealthWeighIn, HealthWorkout } from '@/api/generated/client.schemas';
 
 // The sample types follow RCTAppleHealthKit+Queries.m; the library's typings omit most fields.
 interface Sample {
