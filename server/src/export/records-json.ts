@@ -6,7 +6,7 @@ import type { JsonRow, MemberTablesRepository } from './member-tables.repository
 const FORMAT_VERSION = 1;
 
 /** Credentials and caches. Every other table that belongs to a member is exported. */
-export const UNEXPORTED_TABLES = ['sessions', 'refresh_tokens'];
+export const UNEXPORTED_TABLES = ['sessions', 'refresh_tokens', 'cached_results'];
 
 function serializeRecord(row: JsonRow): string {
   const fields = Object.entries(row)

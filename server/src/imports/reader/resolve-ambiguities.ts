@@ -14,6 +14,11 @@ export function findUnitQuestion(rows: DataRow[]): UnitQuestion | null {
   return row?.weight ? { lineNumber: row.line.lineNumber, amount: row.weight.amount } : null;
 }
 
+function dependsOnOrder({ timestamp }: DataRow): boolean {
+  const { dmy, mdy, ymd } = timestamp.dateCandidates;
+  return dmy !== mdy || dmy !== ymd;
+}
+
 /**
  * Returns the order that the file's own dates establish, or the question to ask. An order is
  * ruled out by a date that is invalid, or after the current year, only under that order.
@@ -25,7 +30,9 @@ export function inferDateOrder(rows: DataRow[], today: LocalDate): DateOrderInfe
     return date && date <= endOfYear ? date : undefined;
   };
 
-  const datedRows = rows.filter((row) => DATE_ORDERS.some((order) => getDate(row, order)));
+  const datedRows = rows.filter(
+    (row) => dependsOnOrder(row) && DATE_ORDERS.some((order) => getDate(row, order)),
+  );
   const consistentOrders = DATE_ORDERS.filter((order) =>
     datedRows.every((row) => getDate(row, order)),
   );
