@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, inArray, notInArray } from 'drizzle-orm';
-import { Database } from '../database/database.js';
-import { type FoodCorrectionRow, foodCorrections } from './foods.table.js';
+import { Database } from '../../database/database.js';
+import { type FoodCorrectionRow, foodCorrections } from '../foods.table.js';
 
 @Injectable()
 export class FoodCorrectionsRepository {

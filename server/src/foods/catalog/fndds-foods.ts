@@ -1,0 +1,37 @@
+import type { FnddsRecord } from '../foods.table.js';
+import { DEFAULT_PORTION, type Food } from './food.js';
+import { formatFoodName, simplifyDescription } from './usda-descriptions.js';
+
+const MIN_POPULARITY = 0.3;
+const REPORT_COUNT_AT_MAX_POPULARITY = 1000;
+
+function computePopularity(reportCount: number): number {
+  const share = Math.min(1, Math.log1p(reportCount) / Math.log1p(REPORT_COUNT_AT_MAX_POPULARITY));
+  return MIN_POPULARITY + (1 - MIN_POPULARITY) * share;
+}
+
+/** FNDDS capitalizes the brand names among its additional descriptions. */
+function listBrandNames(additionalDescription: string): string[] {
+  return additionalDescription.split(/;\s*/).filter((text) => /^[A-Z][a-z]/.test(text));
+}
+
+export function convertFnddsRecord(record: FnddsRecord): Food {
+  const description = simplifyDescription(record.description);
+  const [usualPortion = DEFAULT_PORTION, ...otherPortions] = record.portions;
+  return {
+    id: `fndds:${record.foodCode}`,
+    source: 'fndds',
+    name: formatFoodName(description),
+    aliases: [description, ...listBrandNames(record.additionalDescription)],
+    keywords: `${record.description};${record.additionalDescription}`.replace(
+      /NS as to[^,;]*/g,
+      '',
+    ),
+    ingredients: '',
+    popularity: computePopularity(record.reportCount),
+    nutrients: record.nutrients,
+    usualPortion,
+    usualQuantity: 1,
+    portions: [usualPortion, ...otherPortions],
+  };
+}

@@ -1,0 +1,49 @@
+import type { FoodCatalog } from '../catalog/food-catalog.js';
+import type { FoodCorrection, FoodItem } from '../foods.dto.js';
+import { buildBlankItem, enforceItemLimits, scaleItem } from '../parser/food-items.js';
+import { type ParsedFood, parseMealText } from '../parser/parse-meal-text.js';
+import type { Amount } from '../parser/read-amount.js';
+import { UNITS } from '../text/vocabulary.js';
+
+/** Equal for phrases that differ only in amount, such as "2 eggs" and "an egg". */
+export function buildFoodKey({ terms }: ParsedFood): string {
+  return terms.join(' ');
+}
+
+function countsSameUnit(left: Amount, right: Amount): boolean {
+  return !left.measure && !right.measure && left.unit === right.unit && left.size === right.size;
+}
+
+/** Returns undefined when the new amount cannot be converted to the corrected portion. */
+function rescaleItem(
+  corrected: FoodItem,
+  correctedAmount: Amount,
+  { amount, item }: ParsedFood,
+): FoodItem | undefined {
+  const isSameUnit = countsSameUnit(amount, correctedAmount);
+  if (isSameUnit && !amount.count && !correctedAmount.count) return corrected;
+  if (item.portion === corrected.portion)
+    return scaleItem(corrected, item.quantity / corrected.quantity);
+  if (isSameUnit && correctedAmount.count)
+    return scaleItem(corrected, (amount.count ?? 1) / correctedAmount.count);
+  if (isSameUnit && !UNITS[corrected.portion]?.isExact && item.grams === null) {
+    return scaleItem(corrected, item.quantity / corrected.quantity);
+  }
+  if (item.grams && corrected.grams) {
+    const scaled = scaleItem(corrected, item.grams / corrected.grams);
+    return { ...scaled, portion: item.portion, quantity: item.quantity };
+  }
+  return isSameUnit ? scaleItem(corrected, item.quantity) : undefined;
+}
+
+/** Replaces the catalog's item with the member's correction, at the amount that they now wrote. */
+export function applyCorrection(
+  food: ParsedFood,
+  correction: FoodCorrection,
+  catalog: FoodCatalog,
+): FoodItem {
+  if (food.amount.kcal !== undefined) return food.item;
+  const corrected = { ...buildBlankItem(correction.item.name), ...correction.item };
+  const [correctedFood] = parseMealText(correction.phrase, catalog);
+  return enforceItemLimits(rescaleItem(corrected, correctedFood?.amount ?? {}, food) ?? food.item);
+}

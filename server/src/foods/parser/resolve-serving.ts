@@ -1,0 +1,111 @@
+import type { Food, Portion } from '../catalog/food.js';
+import { AMOUNTS, UNITS } from '../text/vocabulary.js';
+import type { Amount } from './read-amount.js';
+import {
+  BULK_UNITS,
+  hasLabelTerm,
+  type PortionHints,
+  selectNamedPortion,
+  selectPiecePortion,
+  selectUnitPortion,
+} from './select-portion.js';
+
+const DENSITY_UNITS = ['cup', 'fl oz', 'tbsp', 'tsp'];
+const MENU_UNITS = ['serving', 'cup'];
+const WATER_GRAMS_PER_ML = 1;
+const UNCOUNTED_PLURAL_QUANTITY = 2;
+
+export interface Serving {
+  portion: string;
+  quantity: number;
+  grams: number;
+}
+
+export interface ServingRequest {
+  amount: Amount;
+  terms: string[];
+  isPlural: boolean;
+}
+
+export function toServing({ label, grams }: Portion, quantity: number): Serving {
+  return { portion: label, quantity, grams: grams * quantity };
+}
+
+function computeDensity(foods: Food[], hints: PortionHints): number {
+  for (const food of foods) {
+    for (const unit of DENSITY_UNITS) {
+      const portion = selectUnitPortion(food, unit, hints);
+      if (portion?.label.startsWith(unit)) return portion.grams / (UNITS[unit]?.milliliters ?? 1);
+    }
+  }
+  return WATER_GRAMS_PER_ML;
+}
+
+/** Converts a unit of mass or volume. The first of foods with a known density supplies it. */
+export function convertUnit(unit: string, foods: Food[], terms: string[]): Portion | undefined {
+  const { grams, milliliters } = UNITS[unit] ?? {};
+  if (grams) return { label: unit, grams };
+  return milliliters
+    ? { label: unit, grams: milliliters * computeDensity(foods, { terms }) }
+    : undefined;
+}
+
+function findUnitPortion(
+  food: Food,
+  similarFoods: Food[],
+  unit: string,
+  hints: PortionHints,
+): Portion | undefined {
+  // "a large order of fries" and "a small cup of coffee" are sizes on a menu.
+  const menuPortion = food.portions.find(({ label }) => label === hints.size);
+  if (menuPortion && MENU_UNITS.includes(unit) && menuPortion.grams >= food.usualPortion.grams / 2)
+    return menuPortion;
+  return (
+    selectUnitPortion(food, unit, hints) ??
+    convertUnit(unit, [food, ...similarFoods], hints.terms) ??
+    similarFoods.map((similar) => selectUnitPortion(similar, unit, hints)).find(Boolean) ??
+    (unit === 'piece' ? selectPiecePortion(food, hints) : undefined)
+  );
+}
+
+function applySize(portion: Portion, size = 'medium'): Portion {
+  const factor = AMOUNTS.sizes[size]?.factor ?? 1;
+  if (factor === 1 || hasLabelTerm(portion, [size])) return portion;
+  const label = AMOUNTS.sizes[portion.label] ? size : `${size} ${portion.label}`;
+  return { label, grams: portion.grams * factor };
+}
+
+/** "eggs" is two eggs, but "grapes" is one cup and "large fries" is one order. */
+function computeUncountedQuantity(food: Food, portion: Portion, isPlural: boolean): number {
+  if (portion === food.usualPortion && food.usualQuantity !== 1) return food.usualQuantity;
+  const isCountable =
+    !/s\b/.test(food.name) &&
+    !hasLabelTerm(portion, BULK_UNITS) &&
+    !UNITS[portion.label]?.milliliters;
+  return isPlural && isCountable ? UNCOUNTED_PLURAL_QUANTITY : 1;
+}
+
+/** Converts an amount of food to grams. similarFoods supply the units that food lacks. */
+export function resolveServing(food: Food, similarFoods: Food[], request: ServingRequest): Serving {
+  const { amount, terms, isPlural } = request;
+  const { count, unit, size, measure } = amount;
+  const hints = { terms, size };
+  const exactPortion = measure && convertUnit(measure.unit, [food, ...similarFoods], terms);
+  if (exactPortion) return toServing(exactPortion, measure.quantity);
+
+  // "half my fries" counts servings, not pieces.
+  const countsPieces = count !== undefined && (count > 1 || !isPlural);
+  if (unit || countsPieces) {
+    const portion = unit
+      ? findUnitPortion(food, similarFoods, unit, hints)
+      : selectPiecePortion(food, hints);
+    if (portion) return toServing(applySize(portion, size), count ?? 1);
+    return toServing(applySize(food.usualPortion, size), (count ?? 1) * food.usualQuantity);
+  }
+
+  const portion = selectNamedPortion(food, hints) ?? food.usualPortion;
+  return toServing(
+    applySize(portion, size),
+    (count ?? 1) * computeUncountedQuantity(food, portion, isPlural && count === undefined),
+  );
+}

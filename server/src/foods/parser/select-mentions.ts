@@ -1,0 +1,59 @@
+import { isModifier, listDishTerms } from '../text/term-classes.js';
+import type { Mention } from './group-dishes.js';
+import { readAmount } from './read-amount.js';
+import { hasExplicitAmount, listTerms } from './segment.js';
+
+const MAX_RECIPE_LENGTH = 6;
+const MIN_CONTEXT_MATCH_SHARE = 0.8;
+const VERB_OR_ADVERB = /^[a-z]{3,}(ed|ing|ly)$/;
+
+/** True for "a sandwich" in "a sandwich with 50 g ham and 2 slices of bread". */
+function isRecipeTitle({ tokens }: Mention, following: Mention[]): boolean {
+  const connector = following[0]?.connector;
+  if (readAmount(tokens).measure || (connector !== 'ingredient' && connector !== 'addition'))
+    return false;
+  const baseTerms = listDishTerms(listTerms(tokens), 'bases');
+  const endIndex = following.findIndex((mention) => mention.connector === 'boundary');
+  return following
+    .slice(0, endIndex < 0 ? undefined : endIndex)
+    .filter((mention) => hasExplicitAmount(mention.tokens))
+    .some((mention) => listTerms(mention.tokens).some((term) => baseTerms.includes(term)));
+}
+
+function isConsumed({ connector, tokens, matches: [match] }: Mention): boolean {
+  const amount = readAmount(tokens);
+  if (amount.kcal !== undefined) return true;
+  if (amount.count === 0 || amount.measure?.quantity === 0) return false;
+  const terms = listTerms(tokens).filter((term) => !isModifier(term));
+  if (terms.length === 0) return false;
+  if (hasExplicitAmount(tokens)) return true;
+
+  // "after yoga" and "from the deli counter" are narration; "after yoga protein shake" has a food.
+  if (connector === 'context' || connector === 'source') {
+    return match?.name.food.source !== 'sr28' && (match?.precision ?? 0) >= MIN_CONTEXT_MATCH_SHARE;
+  }
+  return match !== undefined || !terms.every((term) => VERB_OR_ADVERB.test(term));
+}
+
+/** True for the bun in "a burger with 2 slices of cheese on a bun". */
+function isPartOfEarlierDish(mention: Mention, preceding: Mention[]): boolean {
+  const { connector, tokens, matches } = mention;
+  if (hasExplicitAmount(tokens) || (connector !== 'base' && connector !== 'ingredient'))
+    return false;
+  const dishTerms = preceding.flatMap((earlier) => listTerms(earlier.tokens));
+  const includedTerms = listDishTerms(dishTerms, 'includes');
+  return (matches[0]?.name.headTerms ?? []).some((term) => includedTerms.includes(term));
+}
+
+/** Omits narration, and the title of a dish whose ingredients follow with their amounts. */
+export function selectMentions(mentions: Mention[]): Mention[] {
+  return mentions.filter((mention, index) => {
+    const following = mentions.slice(index + 1, index + 1 + MAX_RECIPE_LENGTH);
+    const preceding = mentions.slice(Math.max(0, index - MAX_RECIPE_LENGTH), index);
+    return (
+      isConsumed(mention) &&
+      !isRecipeTitle(mention, following) &&
+      !isPartOfEarlierDish(mention, preceding)
+    );
+  });
+}
