@@ -14,12 +14,16 @@ interface GoalContext {
   today: LocalDate;
 }
 
+export function computeMinGoalKg(heightCm: number): number {
+  return MIN_GOAL_BMI * (heightCm / 100) ** 2;
+}
+
 function findTargetWeightIssue(
   targetWeightKg: number,
   { currentWeightKg, heightCm }: GoalContext,
 ): Issue | undefined {
   const path = 'targetWeightKg';
-  const minTargetKg = MIN_GOAL_BMI * (heightCm / 100) ** 2;
+  const minTargetKg = computeMinGoalKg(heightCm);
   if (targetWeightKg < minTargetKg - TOLERANCE_KG) {
     const limit = Math.ceil(minTargetKg * 10) / 10;
     return {
