@@ -3,7 +3,7 @@ import {
   and,
   avg,
   between,
-  countDistinct,
+  count,
   eq,
   gte,
   isNull,
@@ -11,8 +11,9 @@ import {
   max,
   type SQL,
   sql,
+  type SQLWrapper,
+  sum,
 } from 'drizzle-orm';
-import type { PgColumn } from 'drizzle-orm/pg-core';
 import { Database } from '../database/database.js';
 import { dayOverrides } from '../days/days.table.js';
 import { mealItems, mealLogs } from '../meals/meals.table.js';
@@ -47,7 +48,7 @@ export function matchAcceptedWeighIns(userId: string): SQL | undefined {
   );
 }
 
-function sumNutrient(column: PgColumn): SQL<number> {
+function sumNutrient(column: SQLWrapper): SQL<number> {
   return sql`round(coalesce(sum(${column}), 0)::numeric, 1)`.mapWith(Number);
 }
 
@@ -95,20 +96,28 @@ export class DailyLogsRepository {
     fromDate: LocalDate,
     toDate: LocalDate,
   ): Promise<DailyNutrition[]> {
+    // A lateral aggregate reads each meal's items by index. Before a table has statistics, a plain
+    // join can take quadratic time.
+    const mealMacros = this.database.client
+      .select({
+        proteinG: sum(mealItems.proteinG).as('protein_g'),
+        carbsG: sum(mealItems.carbsG).as('carbs_g'),
+        fatG: sum(mealItems.fatG).as('fat_g'),
+      })
+      .from(mealItems)
+      .where(and(eq(mealItems.userId, userId), eq(mealItems.mealLogId, mealLogs.id)))
+      .as('meal_macros');
     const totals = await this.database.client
       .select({
         date: mealLogs.localDate,
-        mealCount: countDistinct(mealLogs.id),
-        kcal: sumNutrient(mealItems.kcal),
-        proteinG: sumNutrient(mealItems.proteinG),
-        carbsG: sumNutrient(mealItems.carbsG),
-        fatG: sumNutrient(mealItems.fatG),
+        mealCount: count(),
+        kcal: sumNutrient(mealLogs.totalKcal),
+        proteinG: sumNutrient(mealMacros.proteinG),
+        carbsG: sumNutrient(mealMacros.carbsG),
+        fatG: sumNutrient(mealMacros.fatG),
       })
       .from(mealLogs)
-      .innerJoin(
-        mealItems,
-        and(eq(mealItems.userId, mealLogs.userId), eq(mealItems.mealLogId, mealLogs.id)),
-      )
+      .crossJoinLateral(mealMacros)
       .where(
         and(
           eq(mealLogs.userId, userId),
