@@ -79,7 +79,11 @@ export const insightSchema = z
       })
       .meta({ id: 'WeekendPatternInsight' }),
     baseSchema
-      .extend({ code: z.enum(['steady_progress']), changeKg: z.number(), dayCount: z.int() })
+      .extend({
+        code: z.enum(['steady_progress', 'uneven_progress']),
+        changeKg: z.number(),
+        dayCount: z.int(),
+      })
       .meta({ id: 'SteadyProgressInsight' }),
     baseSchema
       .extend({ code: z.enum(['holding_steady']), dayCount: z.int() })

@@ -49,7 +49,7 @@ export function averageKcal(days: DailyIntake[]): number {
 }
 
 /** Returns the Mifflin-St Jeor estimate times the activity factor. */
-function computeFormulaTdee(input: ForecastInput, date: LocalDate): number {
+export function computeFormulaTdee(input: ForecastInput, date: LocalDate): number {
   const { sex, birthDate, heightCm, activity } = input.profile;
   const restingKcal =
     10 * getWeightOnDate(input, date) +

@@ -1,7 +1,9 @@
-import { linearRegression, linearRegressionLine, sum, variance } from 'simple-statistics';
+import { linearRegression, sumSimple, variance } from 'simple-statistics';
 import type { TrendPoint } from './trend.js';
 
 const MIN_WEIGH_IN_COUNT = 3;
+/** Two imaginary residuals of typical size keep a few aligned weigh-ins from looking exact. */
+const PRIOR_SUM_OF_SQUARES = 2 * 0.4 ** 2;
 
 export interface LineFit {
   kgPerDay: number;
@@ -11,16 +13,17 @@ export interface LineFit {
 
 /** Fits a least-squares line to the weigh-ins of points, which are on consecutive days. */
 export function fitLine(points: TrendPoint[]): LineFit | null {
-  const samples = points.flatMap(({ weightKg }, day): [number, number][] =>
-    weightKg === null ? [] : [[day, weightKg]],
-  );
+  const samples: [day: number, weightKg: number][] = [];
+  points.forEach(({ weightKg }, day) => {
+    if (weightKg !== null) samples.push([day, weightKg]);
+  });
   if (samples.length < MIN_WEIGH_IN_COUNT) return null;
 
-  const line = linearRegression(samples);
-  const predictWeight = linearRegressionLine(line);
-  const residualVariance =
-    sum(samples.map(([day, weightKg]) => (weightKg - predictWeight(day)) ** 2)) /
-    (samples.length - 2);
+  const { m: kgPerDay, b: interceptKg } = linearRegression(samples);
+  const sumOfSquares = sumSimple(
+    samples.map(([day, weightKg]) => (weightKg - interceptKg - kgPerDay * day) ** 2),
+  );
+  const residualVariance = (sumOfSquares + PRIOR_SUM_OF_SQUARES) / samples.length;
   const daySumOfSquares = variance(samples.map(([day]) => day)) * samples.length;
-  return { kgPerDay: line.m, standardError: Math.sqrt(residualVariance / daySumOfSquares) };
+  return { kgPerDay, standardError: Math.sqrt(residualVariance / daySumOfSquares) };
 }

@@ -16,3 +16,12 @@ export function roundToMultiple(value: number, step: number): number {
 export function roundKg(weightKg: number): number {
   return roundToDecimals(weightKg, 2);
 }
+
+/** Returns the exponential moving average at each of values, starting from 0. */
+export function smoothExponentially(values: number[], smoothing: number): number[] {
+  let average = 0;
+  return values.map((value) => {
+    average += smoothing * (value - average);
+    return average;
+  });
+}

@@ -8,6 +8,7 @@ import {
 } from './energy.js';
 import { type ForecastInput, type GoalTerms, WEIGHT_WINDOW_DAYS } from './forecast-input.js';
 import { getGoalDirection, hasReachedTarget, MAX_GOAL_DAYS } from './goal-progress.js';
+import { MODEL_PARAMETERS } from './model-parameters.js';
 import { roundKg } from './numbers.js';
 import { countDaysBetween, getCurrentSegment, type TrendPoint } from './trend.js';
 import { estimateWeight, type WeightEstimate } from './weight-model.js';
@@ -27,12 +28,12 @@ export interface Projection extends WeightEstimate {
   recentIntakeKcal: number;
 }
 
-export function computeProjection(input: ForecastInput): Projection {
+export function computeProjection(input: ForecastInput, parameters = MODEL_PARAMETERS): Projection {
   const segment = getCurrentSegment(input.trend.slice(-WEIGHT_WINDOW_DAYS));
   const start = segment.at(-1);
   if (!start) throw new RangeError('input.trend must not be empty');
 
-  const estimate = estimateWeight(segment);
+  const estimate = estimateWeight(segment, parameters);
   const expenditure = estimateExpenditure(input);
   const { tdeeKcal } = expenditure;
   const recentIntakeKcal =

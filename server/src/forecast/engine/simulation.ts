@@ -1,14 +1,22 @@
 import { randomLcg, randomNormal } from 'd3-random';
 import type { GoalTerms } from './forecast-input.js';
 import { getGoalDirection } from './goal-progress.js';
+import { clampValue } from './numbers.js';
 import type { Projection } from './projection.js';
 import { TREND_SMOOTHING } from './trend.js';
 
 const PATH_COUNT = 500;
-const STEP_COUNT = 26;
+const MIN_STEP_DAYS = 7;
+/** Beyond this many weeks, the steps get longer instead of more numerous. */
+const MAX_STEP_COUNT = 105;
 const RANDOM_SEED = 0.5;
-const PACE_PERSISTENCE_DAYS = 200;
-const PACE_SD_KG_PER_DAY = 0.025;
+const TREND_LAG_DAYS = (1 - TREND_SMOOTHING) / TREND_SMOOTHING;
+
+const PACE_FADING_DAYS = 150;
+const EVENTUAL_PACE_SD_KG_PER_DAY = 0.015;
+/** Paths rescale the band's deviations: their pace fades, and the trend ignores short swings. */
+const RATE_SD_SCALE = 1.8;
+const DRIFT_SD_SCALE = 0.75;
 
 export interface PathOutcome {
   /** The day of the projection on which the path's trend reached the target, if it did. */
@@ -21,35 +29,48 @@ const drawNormal = randomNormal.source(randomLcg(RANDOM_SEED))();
 /** Standard normal draws. Every simulation uses the same ones, so equal inputs give equal results. */
 const PATH_DRAWS = Array.from({ length: PATH_COUNT }, () => ({
   initialPace: drawNormal(),
-  steps: Array.from({ length: STEP_COUNT }, () => ({ weight: drawNormal(), pace: drawNormal() })),
+  eventualPace: drawNormal(),
+  steps: Array.from({ length: MAX_STEP_COUNT }, drawNormal),
 }));
 
-/** Simulates the trend over dayCount days. In each path the pace fades and changes at random. */
+/**
+ * Simulates the trend over dayCount days. In each path the weight drifts at random, and the pace
+ * starts near the projected rate and fades to a random one near 0.
+ */
 export function simulatePaths(
   projection: Projection,
   goal: GoalTerms,
   dayCount: number,
 ): PathOutcome[] {
+  const { targetWeightKg } = goal;
   const direction = getGoalDirection(goal);
-  const stepDays = dayCount / STEP_COUNT;
-  const paceRetention = Math.exp(-stepDays / PACE_PERSISTENCE_DAYS);
-  const paceStepSd = PACE_SD_KG_PER_DAY * Math.sqrt(1 - paceRetention ** 2);
-  const weightStepSd = Math.sqrt(projection.driftVariancePerDay * stepDays);
-  const stepSmoothing = 1 - (1 - TREND_SMOOTHING) ** stepDays;
+  const stepDays = Math.max(MIN_STEP_DAYS, dayCount / MAX_STEP_COUNT);
+  const paceFading = 1 - Math.exp(-stepDays / PACE_FADING_DAYS);
+  const rateSdKgPerDay = RATE_SD_SCALE * Math.sqrt(projection.rateVariance);
+  const driftSdKg = DRIFT_SD_SCALE * Math.sqrt(projection.driftVariancePerDay * stepDays);
+  // These two shares apply stepDays daily trend steps at once to a weight that changes linearly.
+  const gapShare = 1 - (1 - TREND_SMOOTHING) ** stepDays;
+  const changeShare = 1 - (gapShare * TREND_LAG_DAYS) / stepDays;
 
-  return PATH_DRAWS.map(({ initialPace, steps }) => {
-    let trendKg = projection.startKg;
+  return PATH_DRAWS.map(({ initialPace, eventualPace, steps }) => {
+    const eventualKgPerDay = EVENTUAL_PACE_SD_KG_PER_DAY * eventualPace;
+    let kgPerDay = projection.kgPerDay + rateSdKgPerDay * initialPace;
     let weightKg = projection.startKg + projection.lagKg;
-    let kgPerDay = projection.kgPerDay + Math.sqrt(projection.rateVariance) * initialPace;
+    let trendKg = projection.startKg;
     let day = 0;
-    for (const draws of steps) {
-      const changeKg = kgPerDay * stepDays + weightStepSd * draws.weight;
-      trendKg += stepSmoothing * (weightKg + changeKg / 2 - trendKg);
+    for (const draw of steps) {
+      if (day >= dayCount) break;
+      const changeKg = kgPerDay * stepDays + driftSdKg * draw;
+      const trendChangeKg = gapShare * (weightKg - trendKg) + changeShare * changeKg;
+      if (direction * (trendKg + trendChangeKg - targetWeightKg) > 0) {
+        const reachedDay =
+          day + stepDays * clampValue((targetWeightKg - trendKg) / trendChangeKg, 0, 1);
+        if (reachedDay <= dayCount) return { reachedDay, finalTrendKg: targetWeightKg };
+      }
+      trendKg += trendChangeKg;
       weightKg += changeKg;
-      kgPerDay = kgPerDay * paceRetention + paceStepSd * draws.pace;
+      kgPerDay += paceFading * (eventualKgPerDay - kgPerDay);
       day += stepDays;
-      if (direction * (trendKg - goal.targetWeightKg) > 0)
-        return { reachedDay: day, finalTrendKg: trendKg };
     }
     return { reachedDay: null, finalTrendKg: trendKg };
   });

@@ -1,14 +1,37 @@
+import type { LocalDate } from '../../../time/local-date.js';
 import type { Insight } from '../../insights.dto.js';
 import { KCAL_PER_KG } from '../energy.js';
 import { getGoalDirection, getUpcomingTargetDate, isInMaintenanceRange } from '../goal-progress.js';
 import { capPace } from '../intake-target.js';
 import { roundKg } from '../numbers.js';
-import { findCrossingDate, projectWeight } from '../projection.js';
+import { findCrossingDate, type Projection, projectWeight } from '../projection.js';
 import { countDaysBetween } from '../trend.js';
 import { type InsightContext, suggestCorrection, toSafeAdjustment } from './insight-context.js';
 
 const RANGE_LOOKAHEAD_DAYS = 28;
 const PROGRESS_WINDOW_DAYS = 28;
+const MIN_PROGRESS_KG = 0.5;
+
+function measureTrendChange({ segment, startKg }: Projection): {
+  changeKg: number;
+  dayCount: number;
+} {
+  const [first, ...laterPoints] = segment.slice(-PROGRESS_WINDOW_DAYS - 1);
+  return { changeKg: roundKg(startKg - (first?.trendKg ?? startKg)), dayCount: laterPoints.length };
+}
+
+/** Returns the change of pace that meets targetDate, in kg a day, as far as the pace cap allows. */
+function computeCatchUpPace({ goal, projection }: InsightContext, targetDate: LocalDate): number {
+  const direction = getGoalDirection(goal);
+  const targetDay = Math.max(1, countDaysBetween(projection.startDate, targetDate));
+  const requiredChange = (goal.targetWeightKg - projectWeight(projection, targetDay)) / targetDay;
+  // The projection discounts an uneven pace, but the cap applies to the pace as it is.
+  const { changeKg, dayCount } = measureTrendChange(projection);
+  const kgPerDay =
+    direction * Math.max(direction * projection.kgPerDay, (direction * changeKg) / dayCount);
+  const safeKgPerDay = capPace((kgPerDay + requiredChange) * 7, projection.startKg) / 7;
+  return direction * Math.max(0, direction * (safeKgPerDay - kgPerDay));
+}
 
 /** Finds the daily change that restores the target date, within the pace cap and the floor. */
 export function detectScheduleDelay(context: InsightContext): Insight | null {
@@ -16,13 +39,8 @@ export function detectScheduleDelay(context: InsightContext): Insight | null {
   const targetDate = getUpcomingTargetDate(context);
   if (!targetDate || forecast.status === 'on_track') return null;
 
-  const targetDay = Math.max(1, countDaysBetween(projection.startDate, targetDate));
-  const shortfallKg = goal.targetWeightKg - projectWeight(projection, targetDay);
-  const requiredKgPerWeek = (projection.kgPerDay + shortfallKg / targetDay) * 7;
-  const safeKgPerDay = capPace(requiredKgPerWeek, projection.startKg) / 7;
-  const changeKcal = (safeKgPerDay - projection.kgPerDay) * KCAL_PER_KG;
-  const canSpeedUp = changeKcal * getGoalDirection(goal) > 0;
-  const adjustmentKcal = canSpeedUp ? toSafeAdjustment(context, changeKcal) : 0;
+  const changeKcal = computeCatchUpPace(context, targetDate) * KCAL_PER_KG;
+  const adjustmentKcal = toSafeAdjustment(context, changeKcal);
   const kgPerDay = projection.kgPerDay + adjustmentKcal / KCAL_PER_KG;
   const achievableDate = findCrossingDate({ ...projection, kgPerDay }, goal);
   return {
@@ -36,26 +54,21 @@ export function detectScheduleDelay(context: InsightContext): Insight | null {
   };
 }
 
-export function detectMissingProgress(context: InsightContext): Insight | null {
-  if (context.forecast.status !== 'not_on_track') return null;
+/** A member whose trend is moving, but too unevenly for a goal date, is not told to change intake. */
+export function assessProgress(context: InsightContext): Insight | null {
+  const { goal, forecast, projection } = context;
+  const direction = getGoalDirection(goal);
+  const change = measureTrendChange(projection);
+  const progressKg = direction * change.changeKg;
+  if (forecast.status !== 'not_on_track')
+    return progressKg > 0 ? { code: 'steady_progress', tone: 'positive', ...change } : null;
+  if (progressKg >= MIN_PROGRESS_KG) return { code: 'uneven_progress', tone: 'neutral', ...change };
   return {
     code: 'not_on_track',
     tone: 'warning',
-    kgPerWeek: context.forecast.trendKgPerWeek,
-    adjustmentKcal: suggestCorrection(context, getGoalDirection(context.goal)),
+    kgPerWeek: forecast.trendKgPerWeek,
+    adjustmentKcal: suggestCorrection(context, direction),
   };
-}
-
-export function detectSteadyProgress({
-  goal,
-  forecast,
-  projection,
-}: InsightContext): Insight | null {
-  const [first, ...laterPoints] = projection.segment.slice(-PROGRESS_WINDOW_DAYS - 1);
-  if (forecast.status !== 'on_track' || !first) return null;
-  const changeKg = roundKg(projection.startKg - first.trendKg);
-  if (changeKg * getGoalDirection(goal) <= 0) return null;
-  return { code: 'steady_progress', tone: 'positive', changeKg, dayCount: laterPoints.length };
 }
 
 /** Reports whether a maintaining member is outside the range, about to leave it, or staying in it. */

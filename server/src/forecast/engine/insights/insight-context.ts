@@ -21,9 +21,10 @@ export function toSafeAdjustment(
   changeKcal: number,
 ): number {
   const spareKcal = Math.max(0, projection.recentIntakeKcal - INTAKE_FLOORS_KCAL[profile.sex]);
-  const stepCount = Math.sign(changeKcal) * Math.ceil(Math.abs(changeKcal) / ADJUSTMENT_STEP_KCAL);
+  const stepCount = Math.ceil(Math.abs(changeKcal) / ADJUSTMENT_STEP_KCAL);
+  if (changeKcal >= 0) return stepCount * ADJUSTMENT_STEP_KCAL;
   return (
-    Math.max(stepCount, 0 - Math.floor(spareKcal / ADJUSTMENT_STEP_KCAL)) * ADJUSTMENT_STEP_KCAL
+    0 - Math.min(stepCount, Math.floor(spareKcal / ADJUSTMENT_STEP_KCAL)) * ADJUSTMENT_STEP_KCAL
   );
 }
 

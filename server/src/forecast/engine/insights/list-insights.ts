@@ -1,10 +1,5 @@
 import type { Insight } from '../../insights.dto.js';
-import {
-  assessMaintenance,
-  detectMissingProgress,
-  detectScheduleDelay,
-  detectSteadyProgress,
-} from './goal-insights.js';
+import { assessMaintenance, assessProgress, detectScheduleDelay } from './goal-insights.js';
 import type { InsightContext } from './insight-context.js';
 import { detectIntakeDrift, detectWeekendPattern } from './intake-insights.js';
 import {
@@ -32,6 +27,7 @@ const CODES_BY_IMPORTANCE: Insight['code'][] = [
   'outside_range',
   'leaving_range',
   'behind_schedule',
+  'uneven_progress',
   'not_on_track',
   'weekend_pattern',
   'steady_progress',
@@ -45,8 +41,8 @@ function detectProgressInsights(context: InsightContext): (Insight | null)[] {
   if (rapidLoss || forecast.status === 'reached') return [rapidLoss];
   if (goal.type === 'maintain') return [assessMaintenance(context)];
   return [
-    detectPlateau(context) ?? detectPaceChange(context) ?? detectSteadyProgress(context),
-    detectScheduleDelay(context) ?? detectMissingProgress(context),
+    detectPlateau(context) ?? detectPaceChange(context) ?? assessProgress(context),
+    detectScheduleDelay(context),
   ];
 }
 

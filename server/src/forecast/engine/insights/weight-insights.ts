@@ -1,16 +1,13 @@
-import { median } from 'simple-statistics';
 import type { Insight } from '../../insights.dto.js';
 import { toDailyKcal } from '../energy.js';
 import { getGoalDirection } from '../goal-progress.js';
 import { MAX_LOSS_PACE, UNSAFE_LOSS_PACE } from '../intake-target.js';
 import { fitLine } from '../line-fit.js';
 import { roundKg, roundToDecimals } from '../numbers.js';
-import type { TrendPoint } from '../trend.js';
+import { measureSpike, removeSpikes } from '../spikes.js';
 import { type InsightContext, suggestCorrection, toSafeAdjustment } from './insight-context.js';
 
 const STALE_AFTER_DAYS = 7;
-const MIN_SPIKE_KG = 1;
-const SPIKE_BASELINE_DAYS = 5;
 const RECENT_DAYS = 21;
 const EARLIER_DAYS = 42;
 const PLATEAU_DAYS = 28;
@@ -20,22 +17,13 @@ const SLOWING_RATIO = 0.5;
 /** A change of pace must exceed this many standard errors. */
 const MIN_Z_SCORE = 2;
 
-/** Returns how far the last weigh-in is above those of the days just before it, if that is a spike. */
-function measureSpike(segment: TrendPoint[]): number | null {
-  const weightsKg = segment.slice(-1 - SPIKE_BASELINE_DAYS).flatMap((day) => day.weightKg ?? []);
-  const lastKg = weightsKg.pop();
-  if (lastKg === undefined || weightsKg.length === 0) return null;
-  const riseKg = lastKg - median(weightsKg);
-  return riseKg >= MIN_SPIKE_KG ? riseKg : null;
-}
-
 export function detectStaleWeighIns({ projection }: InsightContext): Insight | null {
   if (projection.elapsedDays <= STALE_AFTER_DAYS) return null;
   return { code: 'stale_weigh_ins', tone: 'neutral', dayCount: projection.elapsedDays };
 }
 
 export function detectWaterSpike({ projection }: InsightContext): Insight | null {
-  const riseKg = measureSpike(projection.segment);
+  const riseKg = measureSpike(projection.segment, projection.segment.length - 1);
   const previous = projection.segment.at(-2);
   if (riseKg === null || !previous || projection.elapsedDays > 1) return null;
   return {
@@ -48,7 +36,7 @@ export function detectWaterSpike({ projection }: InsightContext): Insight | null
 
 export function detectRapidLoss(context: InsightContext): Insight | null {
   const { segment, startKg } = context.projection;
-  const recentPoints = segment.slice(-RECENT_DAYS);
+  const recentPoints = segment.slice(-RECENT_DAYS - 1);
   const fit = fitLine(recentPoints);
   if (context.forecast.isProvisional || !fit) return null;
   const kgPerWeek = fit.kgPerDay * 7;
@@ -58,17 +46,16 @@ export function detectRapidLoss(context: InsightContext): Insight | null {
     tone: 'caution',
     kgPerWeek: roundKg(kgPerWeek),
     percentPerWeek: roundToDecimals((-100 * kgPerWeek) / startKg, 1),
-    dayCount: recentPoints.length,
+    dayCount: recentPoints.length - 1,
     adjustmentKcal: toSafeAdjustment(context, toDailyKcal(MAX_LOSS_PACE * startKg - kgPerWeek)),
   };
 }
 
 /** Compares the pace of the last RECENT_DAYS with that of the EARLIER_DAYS before them. */
 export function detectPaceChange(context: InsightContext): Insight | null {
-  const { segment } = context.projection;
-  const points = measureSpike(segment) === null ? segment : segment.slice(0, -1);
+  const points = removeSpikes(context.projection.segment.slice(-RECENT_DAYS - EARLIER_DAYS));
   const recent = fitLine(points.slice(-RECENT_DAYS - 1));
-  const earlier = fitLine(points.slice(-RECENT_DAYS - EARLIER_DAYS, -RECENT_DAYS));
+  const earlier = fitLine(points.slice(0, -RECENT_DAYS));
   if (!recent || !earlier) return null;
 
   // Progress is in kg a week towards the goal.

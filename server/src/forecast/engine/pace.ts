@@ -1,0 +1,73 @@
+import { linearRegression, rootMeanSquare } from 'simple-statistics';
+import { fitLine } from './line-fit.js';
+import type { ModelParameters } from './model-parameters.js';
+import { clampValue, smoothExponentially } from './numbers.js';
+import type { TrendPoint } from './trend.js';
+
+const MONTH_DAYS = 28;
+/** Persistence starts at 1, with the weight of a month of 1 kg changes that carried on. */
+const PRIOR_PERSISTENCE_WEIGHT = MONTH_DAYS;
+const MIN_PERSISTENCE = 0.3;
+/** A slope measured over this many days counts half. */
+const HALF_MATURITY_DAYS = 14;
+const MIN_DEVIATION_KG = 0.01;
+const RECENT_SLOPE_Z_SCORE = 1.5;
+
+export interface Pace {
+  /** The least-squares slope of the daily weights. */
+  slopeKgPerDay: number;
+  /** From 0 to 1: how closely the member keeps to a straight line. */
+  consistency: number;
+  /** From 0 to 1: whether the history is long enough to show a slope. */
+  maturity: number;
+  /** The part of the slope that is expected to continue. */
+  kgPerDay: number;
+}
+
+/** Returns the share of a month's trend change that this member has repeated in the next month. */
+export function measurePersistence(segment: TrendPoint[]): number {
+  let productSum = PRIOR_PERSISTENCE_WEIGHT;
+  let squareSum = PRIOR_PERSISTENCE_WEIGHT;
+  for (const [index, start] of segment.entries()) {
+    const [middle, end] = [segment[index + MONTH_DAYS], segment[index + 2 * MONTH_DAYS]];
+    if (!middle || !end) break;
+    const firstChangeKg = middle.trendKg - start.trendKg;
+    productSum += firstChangeKg * (end.trendKg - middle.trendKg);
+    squareSum += firstChangeKg ** 2;
+  }
+  return clampValue(productSum / squareSum, MIN_PERSISTENCE, 1);
+}
+
+/** Keeps kgPerDay within what the last month's weigh-ins allow, so that a stop shows early. */
+function limitToRecentSlope(kgPerDay: number, points: TrendPoint[]): number {
+  const recent = fitLine(points.slice(-MONTH_DAYS - 1));
+  if (!recent) return kgPerDay;
+  const direction = Math.sign(kgPerDay);
+  const maxSpeed = direction * recent.kgPerDay + RECENT_SLOPE_Z_SCORE * recent.standardError;
+  return direction * clampValue(maxSpeed, 0, Math.abs(kgPerDay));
+}
+
+/** Estimates the pace of points, which are on consecutive days. */
+export function estimatePace(
+  points: TrendPoint[],
+  persistence: number,
+  { deviationPenalty, deviationSmoothing }: ModelParameters,
+): Pace {
+  const spanDays = points.length - 1;
+  const { m: slopeKgPerDay, b: interceptKg } = linearRegression(
+    points.map((point, day) => [day, point.interpolatedKg]),
+  );
+  const residualsKg = points.map(
+    (point, day) => point.interpolatedKg - interceptKg - slopeKgPerDay * day,
+  );
+  const deviationKg = Math.max(
+    rootMeanSquare(smoothExponentially(residualsKg, deviationSmoothing)),
+    MIN_DEVIATION_KG,
+  );
+  const signalRatio =
+    (persistence * slopeKgPerDay * spanDays) / (deviationPenalty * deviationKg ** 2);
+  const consistency = signalRatio ** 2 / (1 + signalRatio ** 2);
+  const maturity = spanDays ** 3 / (spanDays ** 3 + HALF_MATURITY_DAYS ** 3);
+  const kgPerDay = limitToRecentSlope(slopeKgPerDay * consistency * maturity, points);
+  return { slopeKgPerDay, consistency, maturity, kgPerDay };
+}
