@@ -1,4 +1,5 @@
 import type { FnddsRecord } from '../foods.table.js';
+import { isEnglishWord } from '../text/english-words.js';
 import { SpellingCorrector } from '../text/spelling-corrector.js';
 import { splitWords } from '../text/split-words.js';
 import { isModifier } from '../text/term-classes.js';
@@ -38,7 +39,7 @@ export class FoodCatalog {
   /** A word that is not English is presumed to name a food, listed or not. */
   isFoodTerm(term: string): boolean {
     if (isModifier(term)) return false;
-    return this.namesByHeadTerm.has(term) || !this.spelling.isEnglishWord(term);
+    return this.namesByHeadTerm.has(term) || !isEnglishWord(term);
   }
 
   /** Returns the acceptable matches for terms, best first. detailTerms only affect the order. */

@@ -1,9 +1,17 @@
-import { GENERIC_HEADS, IMPLIED_MODIFIERS, isModifier } from '../text/term-classes.js';
+import { capitalize } from '../text/capitalize.js';
+import { isEnglishWord } from '../text/english-words.js';
+import {
+  GENERIC_HEADS,
+  IMPLIED_MODIFIERS,
+  isModifier,
+  STRONG_MODIFIERS,
+} from '../text/term-classes.js';
 import { extractTerms, isNameToken, type Token, tokenizeText } from '../text/tokenize.js';
 import type { Food } from './food.js';
 
 const IMPLIED_MODIFIER_WEIGHT = 0.08;
 const MODIFIER_WEIGHT = 0.35;
+const STRONG_MODIFIER_WEIGHT = 0.6;
 /** Either side of "or" suffices, as in "Cake or cupcake". */
 const ALTERNATIVE_FACTOR = 0.5;
 
@@ -11,6 +19,8 @@ const ALTERNATIVE_FACTOR = 0.5;
 export interface IndexedName {
   food: Food;
   alias: string;
+  /** "rice" shows as "White rice, cooked", but "flan" does not become "Custard". */
+  displayName: string;
   terms: string[];
   weights: number[];
   /** The terms that name the kind of food: "cake" in "Carrot cake" and in "Cake with icing". */
@@ -20,6 +30,7 @@ export interface IndexedName {
 
 export function computeTermWeight(term: string): number {
   if (IMPLIED_MODIFIERS.has(term)) return IMPLIED_MODIFIER_WEIGHT;
+  if (STRONG_MODIFIERS.has(term)) return STRONG_MODIFIER_WEIGHT;
   return isModifier(term) ? MODIFIER_WEIGHT : 1;
 }
 
@@ -42,30 +53,36 @@ function computeWeights(tokens: Token[]): Map<string, number> {
   return weightsByTerm;
 }
 
-/** "Cake or cupcake" has two head terms, and so has "Soup, pozole", whose first is generic. */
+/** "Cake or cupcake" has two head terms. So has "Soup, pozole", but not "Soup, tomato". */
 function findHeadTerms(tokens: Token[]): string[] {
-  const headTerms: string[] = [];
-  let candidate: string[] = [];
-  for (const token of tokens) {
-    if (isNameToken(token) && !isModifier(token.value)) candidate = [token.value];
-    if (token.type !== 'connector' || candidate.length === 0) continue;
-    const isGeneric = headTerms.length === 0 && candidate.some((term) => GENERIC_HEADS.has(term));
-    if (!isGeneric && !isAlternative(token)) break;
-    headTerms.push(...candidate);
-    candidate = [];
-  }
-  return headTerms.concat(candidate);
+  const isNoun = (token: Token): boolean => isNameToken(token) && !isModifier(token.value);
+  const startIndex = tokens.findIndex(isNoun);
+  const connectorIndex = tokens.findIndex(
+    ({ type }, index) => index > startIndex && type === 'connector',
+  );
+  const endIndex = connectorIndex < 0 ? tokens.length : connectorIndex;
+  const headTerm = tokens.slice(0, endIndex).findLast(isNoun)?.value;
+  if (!headTerm) return [];
+
+  const findNextHeadTerms = (): string[] => findHeadTerms(tokens.slice(endIndex + 1));
+  if (isAlternative(tokens[endIndex])) return [headTerm, ...findNextHeadTerms()];
+  if (!GENERIC_HEADS.has(headTerm)) return [headTerm];
+  return [headTerm, ...findNextHeadTerms().filter((term) => !isEnglishWord(term))];
 }
 
 export function indexNames(food: Food): IndexedName[] {
   const keywordTerms = [...new Set(extractTerms(food.keywords))];
-  return food.aliases.map((alias) => {
+  const primaryTerms = food.aliases.length > 1 ? extractTerms(food.name) : [];
+  return food.aliases.map((alias, index) => {
     const tokens = tokenizeText(alias);
     const weightsByTerm = computeWeights(tokens);
+    const terms = [...weightsByTerm.keys()];
+    const isOwnName = index === 0 || terms.every((term) => primaryTerms.includes(term));
     return {
       food,
       alias,
-      terms: [...weightsByTerm.keys()],
+      displayName: isOwnName ? food.name : capitalize(alias),
+      terms,
       weights: [...weightsByTerm.values()],
       headTerms: findHeadTerms(tokens),
       keywordTerms,

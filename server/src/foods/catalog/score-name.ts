@@ -6,12 +6,12 @@ const DESCRIPTOR_WEIGHT = 0.6;
 const KEYWORD_CREDIT = 0.7;
 
 const SCORE_FACTORS = {
-  precision: 0.6,
-  extraWeight: -0.06,
+  precision: 0.45,
+  extraWeight: -0.03,
   detailRecall: 0.4,
   popularity: 0.25,
   sameHeadTerm: 0.05,
-  primaryAlias: 0.04,
+  ownName: 0.09,
 };
 
 const MIN_RECALL = 0.3;
@@ -84,8 +84,7 @@ function computePrecision(
 /** Returns undefined when name is not an acceptable match for query. */
 export function scoreName(name: IndexedName, query: Query): FoodMatch | undefined {
   const { food, alias, headTerms } = name;
-  const isPrimaryAlias = alias === food.aliases[0];
-  const isUsdaDescription = isPrimaryAlias && food.source !== 'everyday';
+  const isUsdaDescription = alias === food.aliases[0] && food.source !== 'everyday';
   const { precision, extraWeight } = computePrecision(name, query);
   if (precision < (isUsdaDescription ? MIN_PRECISION : MIN_SHORT_ALIAS_PRECISION)) return undefined;
   const recall = computeRecall(name, query.weightsByTerm);
@@ -99,6 +98,6 @@ export function scoreName(name: IndexedName, query: Query): FoodMatch | undefine
     SCORE_FACTORS.detailRecall * computeRecall(name, query.weightsByDetailTerm) +
     SCORE_FACTORS.popularity * food.popularity +
     SCORE_FACTORS.sameHeadTerm * Number(headTerms.includes(query.headTerm)) +
-    SCORE_FACTORS.primaryAlias * Number(isPrimaryAlias);
+    SCORE_FACTORS.ownName * Number(name.displayName === food.name);
   return { name, recall, precision, score };
 }

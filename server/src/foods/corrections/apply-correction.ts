@@ -1,8 +1,9 @@
 import type { FoodCatalog } from '../catalog/food-catalog.js';
 import type { FoodCorrection, FoodItem } from '../foods.dto.js';
 import { buildBlankItem, enforceItemLimits, scaleItem } from '../parser/food-items.js';
-import { type ParsedFood, parseMealText } from '../parser/parse-meal-text.js';
+import { parseMealText } from '../parser/parse-meal-text.js';
 import type { Amount } from '../parser/read-amount.js';
+import type { ParsedFood } from '../parser/resolve-mention.js';
 import { UNITS } from '../text/vocabulary.js';
 
 /** Equal for phrases that differ only in amount, such as "2 eggs" and "an egg". */
@@ -26,7 +27,7 @@ function rescaleItem(
     return scaleItem(corrected, item.quantity / corrected.quantity);
   if (isSameUnit && correctedAmount.count)
     return scaleItem(corrected, (amount.count ?? 1) / correctedAmount.count);
-  if (isSameUnit && !UNITS[corrected.portion]?.isExact && item.grams === null) {
+  if (isSameUnit && !UNITS.get(corrected.portion)?.isExact && item.grams === null) {
     return scaleItem(corrected, item.quantity / corrected.quantity);
   }
   if (item.grams && corrected.grams) {
@@ -42,7 +43,7 @@ export function applyCorrection(
   correction: FoodCorrection,
   catalog: FoodCatalog,
 ): FoodItem {
-  if (food.amount.kcal !== undefined) return food.item;
+  if (food.amount.nutrients) return food.item;
   const corrected = { ...buildBlankItem(correction.item.name), ...correction.item };
   const [correctedFood] = parseMealText(correction.phrase, catalog);
   return enforceItemLimits(rescaleItem(corrected, correctedFood?.amount ?? {}, food) ?? food.item);

@@ -1,13 +1,15 @@
 import type { FoodCatalog } from '../catalog/food-catalog.js';
 import type { FoodMatch } from '../catalog/score-name.js';
 import { matchDish } from './match-dish.js';
-import { hasExplicitAmount, listTerms, type Segment } from './segment.js';
+import { matchFillings } from './match-fillings.js';
+import { hasExplicitAmount, isListConnector, listTerms, type Segment } from './segment.js';
 
 const MAX_DETAIL_COUNT = 6;
 
 /** A segment, or several that describe one dish, with its catalog matches, best first. */
 export interface Mention extends Segment {
   matches: FoodMatch[];
+  segmentCount: number;
 }
 
 /** "on a bun" can continue a dish; "and a bun" and "with 2 eggs" are further foods. */
@@ -15,8 +17,12 @@ function canContinueDish(dish: Segment, { connector, tokens }: Segment): boolean
   if (connector === 'boundary') return false;
   const startsWithTerm = tokens[0]?.type === 'term';
   // The amount in "mac and cheese 200 g" belongs to the whole dish.
-  if (hasExplicitAmount(tokens)) return startsWithTerm && !hasExplicitAmount(dish.tokens);
-  return startsWithTerm || connector !== 'list';
+  if (
+    hasExplicitAmount(tokens) &&
+    (hasExplicitAmount(dish.tokens) || tokens.at(-1)?.type === 'term')
+  )
+    return false;
+  return startsWithTerm || !isListConnector(connector);
 }
 
 function findLongestDish(
@@ -28,7 +34,10 @@ function findLongestDish(
   const endIndex = following.findIndex((segment) => !canContinueDish(dish, segment));
   for (let count = endIndex < 0 ? following.length : endIndex; count > 0; count--) {
     const details = following.slice(0, count);
-    const matches = matchDish({ ...dish, bestMatch: ownMatches[0] }, details, catalog);
+    const matches = [
+      ...matchDish(dish, details, ownMatches[0], catalog),
+      ...matchFillings([dish, ...details], catalog),
+    ];
     if (matches.length > 0) return { details, matches };
   }
   return { details: [], matches: ownMatches };
@@ -49,6 +58,7 @@ export function groupDishes(segments: Segment[], catalog: FoodCatalog): Mention[
     mentions.push({
       connector: dish.connector,
       tokens: [...dish.tokens, ...detailTokens],
+      segmentCount: 1 + details.length,
       matches,
     });
     nextIndex = index + 1 + details.length;

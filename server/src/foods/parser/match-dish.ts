@@ -1,31 +1,34 @@
 import type { FoodCatalog } from '../catalog/food-catalog.js';
 import { hasTerm, type IndexedName } from '../catalog/name-index.js';
 import type { FoodMatch } from '../catalog/score-name.js';
-import { FILLED_DISHES, FILLINGS, listDishTerms } from '../text/term-classes.js';
+import { ATTRIBUTES, FILLED_DISHES, FILLINGS, listDishTerms } from '../text/term-classes.js';
 import { extractTerms } from '../text/tokenize.js';
 import type { Connector } from '../text/vocabulary.js';
-import { listFoodTerms, listTerms, type Segment } from './segment.js';
+import { isListConnector, listFoodTerms, listTerms, type Segment } from './segment.js';
 
-const MIN_DISH_PRECISION = 0.7;
+const MIN_DISH_PRECISION = 0.68;
 const MAX_CANDIDATE_COUNT = 30;
 const NAME_PART_SEPARATOR = /\b(?:and|with|on|in)\b|&/i;
 const DESCRIPTIVE_CONNECTORS: Connector[] = ['ingredient', 'source', 'context', 'alternative'];
 
-interface Dish extends Segment {
-  /** The best match without any details. */
-  bestMatch?: FoodMatch;
+/** A segment that follows a dish. */
+interface Detail {
+  connector: Connector;
+  /** connector, except that a list continues the relation before it: "with rice, beans and salsa". */
+  relation: Connector;
+  terms: string[];
+  foodTerms: string[];
 }
 
-/** True for "spinach and feta omelette". */
-function isFillingList(dish: Dish, details: Segment[], catalog: FoodCatalog): boolean {
-  const foodTerms = [dish, ...details].map(({ tokens }) => listFoodTerms(tokens, catalog));
-  const [headTerm = '', ...fillingTerms] = foodTerms.flat().toReversed();
-  return (
-    details.every(({ connector }) => connector === 'list' || connector === 'alternative') &&
-    foodTerms.every((terms) => FILLINGS.has(terms[0] ?? '')) &&
-    FILLED_DISHES.has(headTerm) &&
-    fillingTerms.every((term) => !FILLED_DISHES.has(term))
-  );
+function toDetails(segments: Segment[], catalog: FoodCatalog): Detail[] {
+  return segments.map(({ connector, tokens }, index) => ({
+    connector,
+    relation:
+      segments.slice(0, index + 1).findLast((segment) => !isListConnector(segment.connector))
+        ?.connector ?? connector,
+    terms: listTerms(tokens),
+    foodTerms: listFoodTerms(tokens, catalog),
+  }));
 }
 
 /** "Mac and cheese" lists its two foods separately; "Banana bread" does not. */
@@ -37,81 +40,72 @@ function listsSeparately({ alias }: IndexedName, leftTerm = '', rightTerm = ''):
   );
 }
 
-/** Details must not lead to a food that fits the dish itself less well. */
-function preservesDish(
-  { name, precision }: FoodMatch,
-  dishTerms: string[],
-  bestMatch?: FoodMatch,
-): boolean {
-  const requiredTerms = dishTerms.filter((term) => !bestMatch || hasTerm(bestMatch.name, term));
-  const minPrecision = Math.min(MIN_DISH_PRECISION, bestMatch?.precision ?? 1);
-  return precision >= minPrecision && requiredTerms.every((term) => hasTerm(name, term));
-}
-
-function includesDetails(
+function isInName(
   name: IndexedName,
   dishTerms: string[],
-  details: Segment[],
-  catalog: FoodCatalog,
+  { relation, foodTerms }: Detail,
 ): boolean {
-  const isFilledDish = dishTerms.some((term) => FILLED_DISHES.has(term));
-  const ingredientTerms = [
-    ...extractTerms(name.food.ingredients),
-    ...listDishTerms([...dishTerms, ...name.headTerms], 'includes'),
-  ];
-  // A list continues the relation that precedes it, as in "with rice, beans and salsa".
-  let relation: Connector = 'list';
-
-  return details.every(({ connector, tokens }) => {
-    if (connector !== 'list') relation = connector;
-    const foodTerms = listFoodTerms(tokens, catalog);
-    const isInName = (term: string): boolean => name.terms.includes(term);
-    if (relation === 'list') {
-      return (
-        foodTerms.length > 0 &&
-        foodTerms.every(isInName) &&
-        listsSeparately(name, dishTerms.at(-1), foodTerms.at(-1))
-      );
-    }
-    if (connector === 'ingredient' || connector === 'source') return true;
-
-    const isDescriptive = DESCRIPTIVE_CONNECTORS.includes(relation);
-    const otherTerms = foodTerms.filter(
-      (term) =>
-        !ingredientTerms.includes(term) && !(relation === 'ingredient' && FILLINGS.has(term)),
-    );
-    if (otherTerms.length === 0)
-      return foodTerms.length > 0 || isDescriptive || listTerms(tokens).some(isInName);
-    return (
-      otherTerms.every(isInName) &&
-      (isDescriptive || isFilledDish || listsSeparately(name, dishTerms.at(-1), foodTerms.at(-1)))
-    );
-  });
+  if (foodTerms.length === 0 || !foodTerms.every((term) => name.terms.includes(term))) return false;
+  const isFilling = !isListConnector(relation) && dishTerms.some((term) => FILLED_DISHES.has(term));
+  return (
+    isFilling ||
+    DESCRIPTIVE_CONNECTORS.includes(relation) ||
+    listsSeparately(name, dishTerms.at(-1), foodTerms.at(-1))
+  );
 }
 
-/** Returns the foods that include both dish and details; empty if they are separate foods. */
-export function matchDish(dish: Dish, details: Segment[], catalog: FoodCatalog): FoodMatch[] {
-  const terms = listTerms(dish.tokens);
-  const detailTerms = details.map((detail) => listTerms(detail.tokens));
-  if (isFillingList(dish, details, catalog)) {
-    return catalog.findMatches(
-      detailTerms.at(-1) ?? [],
-      [terms, ...detailTerms.slice(0, -1)].flat(),
-    );
+/** True for a detail that adds no food: "from a deli", "with vanilla filling", "on a bun". */
+function isImplied(name: IndexedName, dishTerms: string[], detail: Detail): boolean {
+  const { connector, relation, terms, foodTerms } = detail;
+  if (isListConnector(relation)) return false;
+  if (connector === 'ingredient' || connector === 'source') return true;
+  if (ATTRIBUTES.has(terms.at(-1) ?? '')) return true;
+  if (foodTerms.length === 0) {
+    return DESCRIPTIVE_CONNECTORS.includes(relation) || terms.some((term) => hasTerm(name, term));
   }
+  const includedTerms = [
+    ...extractTerms(name.food.ingredients),
+    ...listDishTerms([...dishTerms, ...name.headTerms], 'includes'),
+    ...dishTerms,
+  ];
+  return foodTerms.every(
+    (term) => includedTerms.includes(term) || (relation === 'ingredient' && FILLINGS.has(term)),
+  );
+}
 
+/**
+ * Returns the foods that include both dish and the following segments, or none if they are
+ * separate foods. ownMatch is the best match of dish alone.
+ */
+export function matchDish(
+  dish: Segment,
+  following: Segment[],
+  ownMatch: FoodMatch | undefined,
+  catalog: FoodCatalog,
+): FoodMatch[] {
   const dishTerms = listFoodTerms(dish.tokens, catalog);
   if (dishTerms.length === 0) return [];
+  const details = toDetails(following, catalog);
+  const detailTerms = details.flatMap((detail) => detail.terms);
   // The head term of a list can come last, as in "salt and vinegar chips".
-  const isList = details[0]?.connector === 'list' || details[0]?.connector === 'alternative';
+  const connector = details[0]?.connector ?? 'boundary';
+  const isList = isListConnector(connector) || connector === 'alternative';
   const candidates = isList
-    ? catalog.findMatches([...terms, ...detailTerms.flat()])
-    : catalog.findMatches(terms, detailTerms.flat());
+    ? catalog.findMatches([...listTerms(dish.tokens), ...detailTerms])
+    : catalog.findMatches(listTerms(dish.tokens), detailTerms);
+
+  // The details must not lead to a food that fits the dish itself less well.
+  const requiredTerms = dishTerms.filter((term) => !ownMatch || hasTerm(ownMatch.name, term));
+  const minPrecision = Math.min(MIN_DISH_PRECISION, ownMatch?.precision ?? 1);
   return candidates
     .slice(0, MAX_CANDIDATE_COUNT)
     .filter(
-      (match) =>
-        preservesDish(match, dishTerms, dish.bestMatch) &&
-        includesDetails(match.name, dishTerms, details, catalog),
+      ({ name, precision }) =>
+        precision >= minPrecision && requiredTerms.every((term) => hasTerm(name, term)),
+    )
+    .filter(({ name }) =>
+      details.every(
+        (detail) => isInName(name, dishTerms, detail) || isImplied(name, dishTerms, detail),
+      ),
     );
 }

@@ -15,7 +15,9 @@ export function matchFood(
   const [food, ...otherFoods] = parseMealText(name, catalog);
   if (!food?.match || food.item.grams === null || otherFoods.length > 0) return undefined;
   if (food.match.recall < MIN_RECALL || food.match.precision < MIN_PRECISION) return undefined;
-  return grams
-    ? buildFoodItem(food.match.name.food, { portion: 'g', quantity: grams, grams })
-    : food.item;
+  if (!grams) return food.item;
+  return {
+    ...buildFoodItem(food.match.name.food, { portion: 'g', quantity: grams, grams }),
+    name: food.item.name,
+  };
 }

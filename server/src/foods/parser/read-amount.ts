@@ -1,5 +1,6 @@
+import type { Nutrients } from '../catalog/food.js';
 import type { Token } from '../text/tokenize.js';
-import { UNITS } from '../text/vocabulary.js';
+import { AMOUNTS, UNITS } from '../text/vocabulary.js';
 
 export interface Amount {
   /** The number of units or, without a unit, of pieces. */
@@ -9,7 +10,8 @@ export interface Amount {
   size?: string;
   /** The total in an exact unit, such as "g" or "fl oz". It overrides count and unit. */
   measure?: { quantity: number; unit: string };
-  kcal?: number;
+  /** The totals that the text states. */
+  nutrients?: Partial<Nutrients>;
 }
 
 const NUMERIC_TYPES = new Set<Token['type']>(['number', 'numberWord', 'multiplier', 'article']);
@@ -58,16 +60,19 @@ export function readAmount(foodTokens: Token[]): Amount {
   for (const [index, token] of tokens.entries()) {
     const [previous, next] = [tokens[index - 1], tokens[index + 1]];
     if (token.type === 'size') amount.size ??= token.value;
-    if (token.type === 'unit' && !UNITS[token.value]?.isExact) {
+    if (token.type === 'unit' && !UNITS.get(token.value)?.isExact) {
       // "serving" yields to a more specific unit, as in "a single serving bag".
       if (!amount.unit || amount.unit === 'serving') amount.unit = token.value;
     }
     if (!isNumericToken(token)) continue;
 
     const value = Number(token.value);
-    if (next?.type === 'energyUnit') {
-      amount.kcal = value * Number(next.value);
-    } else if (next?.type === 'unit' && UNITS[next.value]?.isExact) {
+    const macro = next?.type === 'macroUnit' && AMOUNTS.macros[next.value];
+    if (macro) {
+      amount.nutrients = { ...amount.nutrients, [macro]: value };
+    } else if (next?.type === 'energyUnit') {
+      amount.nutrients = { ...amount.nutrients, kcal: value * Number(next.value) };
+    } else if (next?.type === 'unit' && UNITS.get(next.value)?.isExact) {
       amount.measure ??= { quantity: value, unit: next.value };
       isMeasurePerPiece ||= previous !== undefined && isNumericToken(previous);
     } else {

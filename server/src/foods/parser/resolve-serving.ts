@@ -12,6 +12,7 @@ import {
 
 const DENSITY_UNITS = ['cup', 'fl oz', 'tbsp', 'tsp'];
 const MENU_UNITS = ['serving', 'cup'];
+const MIN_MENU_PORTION_GRAMS = 60;
 const WATER_GRAMS_PER_ML = 1;
 const UNCOUNTED_PLURAL_QUANTITY = 2;
 
@@ -35,15 +36,16 @@ function computeDensity(foods: Food[], hints: PortionHints): number {
   for (const food of foods) {
     for (const unit of DENSITY_UNITS) {
       const portion = selectUnitPortion(food, unit, hints);
-      if (portion?.label.startsWith(unit)) return portion.grams / (UNITS[unit]?.milliliters ?? 1);
+      if (portion?.label.startsWith(unit))
+        return portion.grams / (UNITS.get(unit)?.milliliters ?? 1);
     }
   }
   return WATER_GRAMS_PER_ML;
 }
 
 /** Converts a unit of mass or volume. The first of foods with a known density supplies it. */
-export function convertUnit(unit: string, foods: Food[], terms: string[]): Portion | undefined {
-  const { grams, milliliters } = UNITS[unit] ?? {};
+function convertUnit(unit: string, foods: Food[], terms: string[]): Portion | undefined {
+  const { grams, milliliters } = UNITS.get(unit) ?? {};
   if (grams) return { label: unit, grams };
   return milliliters
     ? { label: unit, grams: milliliters * computeDensity(foods, { terms }) }
@@ -57,15 +59,19 @@ function findUnitPortion(
   hints: PortionHints,
 ): Portion | undefined {
   // "a large order of fries" and "a small cup of coffee" are sizes on a menu.
-  const menuPortion = food.portions.find(({ label }) => label === hints.size);
-  if (menuPortion && MENU_UNITS.includes(unit) && menuPortion.grams >= food.usualPortion.grams / 2)
-    return menuPortion;
-  return (
-    selectUnitPortion(food, unit, hints) ??
-    convertUnit(unit, [food, ...similarFoods], hints.terms) ??
-    similarFoods.map((similar) => selectUnitPortion(similar, unit, hints)).find(Boolean) ??
-    (unit === 'piece' ? selectPiecePortion(food, hints) : undefined)
+  const menuPortion = food.portions.find(
+    ({ label, grams }) => label === hints.size && grams >= MIN_MENU_PORTION_GRAMS,
   );
+  if (menuPortion && MENU_UNITS.includes(unit)) return menuPortion;
+
+  const foods = [food, ...similarFoods];
+  for (const source of BULK_UNITS.includes(unit) ? [food] : foods) {
+    const portion =
+      selectUnitPortion(source, unit, hints) ??
+      (unit === 'piece' ? selectPiecePortion(source, hints) : undefined);
+    if (portion) return portion;
+  }
+  return convertUnit(unit, foods, hints.terms);
 }
 
 function applySize(portion: Portion, size = 'medium'): Portion {
@@ -81,7 +87,7 @@ function computeUncountedQuantity(food: Food, portion: Portion, isPlural: boolea
   const isCountable =
     !/s\b/.test(food.name) &&
     !hasLabelTerm(portion, BULK_UNITS) &&
-    !UNITS[portion.label]?.milliliters;
+    !UNITS.get(portion.label)?.milliliters;
   return isPlural && isCountable ? UNCOUNTED_PLURAL_QUANTITY : 1;
 }
 

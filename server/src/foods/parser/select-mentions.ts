@@ -1,7 +1,8 @@
+import { isEnglishWord } from '../text/english-words.js';
 import { isModifier, listDishTerms } from '../text/term-classes.js';
 import type { Mention } from './group-dishes.js';
 import { readAmount } from './read-amount.js';
-import { hasExplicitAmount, listTerms } from './segment.js';
+import { hasExplicitAmount, isFragment, listTerms } from './segment.js';
 
 const MAX_RECIPE_LENGTH = 6;
 const MIN_CONTEXT_MATCH_SHARE = 0.8;
@@ -22,17 +23,19 @@ function isRecipeTitle({ tokens }: Mention, following: Mention[]): boolean {
 
 function isConsumed({ connector, tokens, matches: [match] }: Mention): boolean {
   const amount = readAmount(tokens);
-  if (amount.kcal !== undefined) return true;
+  if (amount.nutrients) return true;
   if (amount.count === 0 || amount.measure?.quantity === 0) return false;
-  const terms = listTerms(tokens).filter((term) => !isModifier(term));
-  if (terms.length === 0) return false;
+  if (isFragment({ connector, tokens })) return false;
   if (hasExplicitAmount(tokens)) return true;
 
   // "after yoga" and "from the deli counter" are narration; "after yoga protein shake" has a food.
   if (connector === 'context' || connector === 'source') {
     return match?.name.food.source !== 'sr28' && (match?.precision ?? 0) >= MIN_CONTEXT_MATCH_SHARE;
   }
-  return match !== undefined || !terms.every((term) => VERB_OR_ADVERB.test(term));
+  const terms = listTerms(tokens).filter((term) => !isModifier(term));
+  const isNarration =
+    terms.length > 0 && terms.every((term) => isEnglishWord(term) && VERB_OR_ADVERB.test(term));
+  return match !== undefined || !isNarration;
 }
 
 /** True for the bun in "a burger with 2 slices of cheese on a bun". */
@@ -45,6 +48,15 @@ function isPartOfEarlierDish(mention: Mention, preceding: Mention[]): boolean {
   return (matches[0]?.name.headTerms ?? []).some((term) => includedTerms.includes(term));
 }
 
+/** True for "tostada" in "2 tacos or tostadas". "rice or pasta" has no amount and stays two foods. */
+function isAlternativeName({ connector, tokens }: Mention, previous?: Mention): boolean {
+  return (
+    connector === 'alternative' &&
+    !hasExplicitAmount(tokens) &&
+    hasExplicitAmount(previous?.tokens ?? [])
+  );
+}
+
 /** Omits narration, and the title of a dish whose ingredients follow with their amounts. */
 export function selectMentions(mentions: Mention[]): Mention[] {
   return mentions.filter((mention, index) => {
@@ -52,6 +64,7 @@ export function selectMentions(mentions: Mention[]): Mention[] {
     const preceding = mentions.slice(Math.max(0, index - MAX_RECIPE_LENGTH), index);
     return (
       isConsumed(mention) &&
+      !isAlternativeName(mention, preceding.at(-1)) &&
       !isRecipeTitle(mention, following) &&
       !isPartOfEarlierDish(mention, preceding)
     );

@@ -13,6 +13,7 @@ const LABEL_TERM_SCORES = {
   named: 1,
   defaultSize: 0.5,
   other: -0.2,
+  otherUnit: -1.5,
 };
 
 /** What the member wrote about a food, apart from numbers and the leading unit. */
@@ -24,9 +25,10 @@ export interface PortionHints {
 function scoreLabelTerm(term: string, { terms, size }: PortionHints): number {
   if (term === size) return LABEL_TERM_SCORES.size;
   if (terms.includes(term)) {
-    if (UNITS[term]) return LABEL_TERM_SCORES.namedUnit;
+    if (UNITS.has(term)) return LABEL_TERM_SCORES.namedUnit;
     return term === terms[0] ? LABEL_TERM_SCORES.firstTerm : LABEL_TERM_SCORES.named;
   }
+  if (UNITS.has(term)) return LABEL_TERM_SCORES.otherUnit;
   return DEFAULT_SIZES.includes(term) ? LABEL_TERM_SCORES.defaultSize : LABEL_TERM_SCORES.other;
 }
 
@@ -45,15 +47,21 @@ export function selectUnitPortion(
   unit: string,
   hints: PortionHints,
 ): Portion | undefined {
-  for (const name of [unit, ...(UNITS[unit]?.substitutes ?? [])]) {
+  for (const name of [unit, ...(UNITS.get(unit)?.substitutes ?? [])]) {
     const portions = food.portions.filter((portion) => hasLabelTerm(portion, [name]));
-    if (portions.length > 0) return selectBestPortion(portions, hints);
+    // A measuring cup is "cup" or "cup, diced", not "medium ice cream cup".
+    const measures = portions.filter(
+      ({ label }) => BULK_UNITS.includes(name) && extractTerms(label)[0] === name,
+    );
+    if (portions.length > 0)
+      return selectBestPortion(measures.length > 0 ? measures : portions, hints);
   }
   return undefined;
 }
 
 function isPiece({ label }: Portion): boolean {
-  return extractTerms(label).every((term) => term === 'piece' || !UNITS[term]);
+  const terms = extractTerms(label);
+  return terms.length > 0 && terms.every((term) => term === 'piece' || !UNITS.has(term));
 }
 
 /** Selects what a count without a unit refers to. */

@@ -1,16 +1,19 @@
 import type { FoodCatalog } from '../catalog/food-catalog.js';
+import { hasTerm } from '../catalog/name-index.js';
 import type { FoodMatch } from '../catalog/score-name.js';
-import { FILLED_DISHES, FLAVORED_FOODS, SEASONINGS } from '../text/term-classes.js';
+import { FILLED_DISHES, FLAVORED_FOODS, GENERIC_HEADS, SEASONINGS } from '../text/term-classes.js';
 import type { Token } from '../text/tokenize.js';
 import type { Mention } from './group-dishes.js';
 import { readAmount } from './read-amount.js';
 import { listFoodTerms, listTerms } from './segment.js';
 
 const MAX_TOKENS_PER_FOOD = 6;
+const MIN_SINGLE_FOOD_PRECISION = 0.55;
 const MIN_EXACT_PRECISION = 0.9;
 
-function explainsTerms({ name }: FoodMatch, terms: string[]): boolean {
-  return terms.every((term) => name.terms.includes(term) || name.keywordTerms.includes(term));
+function explainsTerms(match: FoodMatch | undefined, terms: string[]): boolean {
+  if (!match || match.precision < MIN_SINGLE_FOOD_PRECISION) return false;
+  return terms.every((term) => hasTerm(match.name, term));
 }
 
 /** Finds the longest prefix of tokens that is the full name of an everyday food. */
@@ -28,7 +31,7 @@ function findLeadingFood(tokens: Token[], catalog: FoodCatalog): Mention | undef
           precision >= MIN_EXACT_PRECISION &&
           foodTerms.every((term) => name.terms.includes(term)),
       );
-    if (matches.length > 0) return { connector: 'list', tokens: prefix, matches };
+    if (matches.length > 0) return { connector: 'comma', tokens: prefix, matches, segmentCount: 1 };
   }
   return undefined;
 }
@@ -47,8 +50,9 @@ function isFlavoredFood(foodTerms: string[]): boolean {
 export function splitFoodRun(mention: Mention, catalog: FoodCatalog): Mention[] {
   const foodTerms = listFoodTerms(mention.tokens, catalog);
   const [bestMatch] = mention.matches;
-  const isOneFood = foodTerms.length < 2 || (bestMatch && explainsTerms(bestMatch, foodTerms));
-  if (isOneFood || (bestMatch && readAmount(mention.tokens).measure)) return [mention];
+  if (mention.segmentCount > 1 || foodTerms.length < 2 || explainsTerms(bestMatch, foodTerms))
+    return [mention];
+  if (bestMatch && readAmount(mention.tokens).measure) return [mention];
 
   const foods: Mention[] = [];
   for (let remaining = mention.tokens; remaining.length > 0;) {
@@ -57,6 +61,7 @@ export function splitFoodRun(mention: Mention, catalog: FoodCatalog): Mention[] 
     foods.push(food);
     remaining = remaining.slice(food.tokens.length);
   }
-  const isFirstPlural = foods[0]?.tokens.at(-1)?.isPlural;
-  return bestMatch && !isFirstPlural && isFlavoredFood(foodTerms) ? [mention] : foods;
+  // A flavor is never plural, so "eggs toast coffee" is a list. "Cheerios cereal" is not.
+  const isList = foods[0]?.tokens.at(-1)?.isPlural && !GENERIC_HEADS.has(foodTerms.at(-1) ?? '');
+  return bestMatch && !isList && isFlavoredFood(foodTerms) ? [mention] : foods;
 }

@@ -1,14 +1,8 @@
 import { isModifier } from '../text/term-classes.js';
 import type { Token } from '../text/tokenize.js';
-import { type Connector, parseConnector } from '../text/vocabulary.js';
-import { isNumericToken, readAmount } from './read-amount.js';
-import {
-  hasExplicitAmount,
-  listFoodTerms,
-  listTerms,
-  type Segment,
-  type TermClassifier,
-} from './segment.js';
+import { parseConnector } from '../text/vocabulary.js';
+import { isNumericToken } from './read-amount.js';
+import { listFoodTerms, type Segment, type TermClassifier } from './segment.js';
 
 function splitAtConnectors(tokens: Token[]): Segment[] {
   const clauses: Segment[] = [{ connector: 'boundary', tokens: [] }];
@@ -20,7 +14,18 @@ function splitAtConnectors(tokens: Token[]): Segment[] {
   return clauses.filter((clause) => clause.tokens.length > 0);
 }
 
-/** Groups tokens into alternating runs: an amount, a food, an amount and so on. */
+/** A unit that ends a name is a term: "fish stick", "Quest bar", "peanut butter cup". */
+function convertTrailingUnits(tokens: Token[], classifier: TermClassifier): Token[] {
+  return tokens.map((token, index) => {
+    const previous = tokens[index - 1];
+    if (token.type !== 'unit' || previous?.type !== 'term' || isModifier(previous.value))
+      return token;
+    const endsName = classifier.isFoodTerm(previous.value) || tokens[index + 1]?.type !== 'term';
+    return endsName ? { ...token, type: 'term' } : token;
+  });
+}
+
+/** Groups tokens into alternating runs: an amount (possibly empty), a food, an amount and so on. */
 function splitRuns(tokens: Token[], classifier: TermClassifier): Token[][] {
   const runs: Token[][] = [[]];
   for (const token of tokens) {
@@ -29,65 +34,25 @@ function splitRuns(tokens: Token[], classifier: TermClassifier): Token[][] {
       ? isNumericToken(token)
       : listFoodTerms([token], classifier).length > 0;
     if (startsRun) runs.push([token]);
-    // A unit after a food is part of its name, as in "fish stick".
-    else runs.at(-1)?.push(isInFood && token.type === 'unit' ? { ...token, type: 'term' } : token);
+    else runs.at(-1)?.push(token);
   }
   return runs;
 }
 
 /** Splits "2 eggs 1 banana" before each amount, and "rice 150g chicken 200g" after each. */
 function splitAtAmounts(clause: Segment, classifier: TermClassifier): Segment[] {
-  const runs = splitRuns(clause.tokens, classifier);
+  const runs = splitRuns(convertTrailingUnits(clause.tokens, classifier), classifier);
   const amountsFollowFoods = runs.length % 2 === 1 && !runs[0]?.some(isNumericToken);
   const segments: Segment[] = [{ connector: clause.connector, tokens: [] }];
   for (const [index, run] of runs.entries()) {
     const isFood = index % 2 === 1;
     if (index > 1 && isFood === amountsFollowFoods)
-      segments.push({ connector: 'list', tokens: [] });
+      segments.push({ connector: 'comma', tokens: [] });
     segments.at(-1)?.tokens.push(...run);
   }
   return segments;
 }
 
-function isFragment({ tokens }: Segment): boolean {
-  return listTerms(tokens).every(isModifier);
-}
-
-function describesPrevious(fragment: Segment, previous: Segment): boolean {
-  if (fragment.connector === 'boundary') return false;
-  const amount = readAmount(fragment.tokens);
-  const previousAmount = readAmount(previous.tokens);
-  if (amount.kcal !== undefined) return previousAmount.kcal === undefined;
-  if (amount.measure) return !previousAmount.measure && fragment.tokens[0]?.type !== 'article';
-  if (fragment.tokens[0]?.type === 'article' && !amount.unit) return false;
-  if (fragment.connector === 'context') return false;
-  return !hasExplicitAmount(fragment.tokens) || !hasExplicitAmount(previous.tokens);
-}
-
-/** Joins a segment without a food to a neighbor: "egg, boiled", "rice, 1 cup", "a big, red apple". */
-function attachFragments(segments: Segment[]): Segment[] {
-  const attached: Segment[] = [];
-  for (const segment of segments) {
-    const previous = attached.at(-1);
-    const isPrefix =
-      previous &&
-      isFragment(previous) &&
-      readAmount(previous.tokens).kcal === undefined &&
-      previous.connector !== 'context' &&
-      previous.tokens.some(isNumericToken) &&
-      segment.connector !== 'boundary' &&
-      !segment.tokens.some(isNumericToken);
-    if (previous && (isPrefix || (isFragment(segment) && describesPrevious(segment, previous)))) {
-      previous.tokens.push(...segment.tokens);
-    } else {
-      attached.push(segment);
-    }
-  }
-  return attached;
-}
-
 export function splitSegments(tokens: Token[], classifier: TermClassifier): Segment[] {
-  return attachFragments(
-    splitAtConnectors(tokens).flatMap((clause) => splitAtAmounts(clause, classifier)),
-  );
+  return splitAtConnectors(tokens).flatMap((clause) => splitAtAmounts(clause, classifier));
 }

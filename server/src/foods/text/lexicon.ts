@@ -10,6 +10,7 @@ export interface Lexeme {
     | 'article'
     | 'unit'
     | 'energyUnit'
+    | 'macroUnit'
     | 'size'
     | 'each'
     | 'connector'
@@ -47,8 +48,7 @@ addPhrases(WORDS.fillers, 'filler');
 for (const brand of WORDS.brands) addPhrases([brand], 'term', brand);
 for (const [term, phrases] of Object.entries(SYNONYMS)) addPhrases(phrases, 'term', term);
 for (const [name, phrases] of Object.entries(CONNECTORS)) addPhrases(phrases, 'connector', name);
-for (const [name, { aliases }] of Object.entries(UNITS))
-  addPhrases([name, ...aliases], 'unit', name);
+for (const [name, { aliases }] of UNITS) addPhrases([name, ...aliases], 'unit', name);
 for (const [name, { aliases }] of Object.entries(AMOUNTS.sizes)) {
   addPhrases([name, ...aliases], 'size', name);
 }

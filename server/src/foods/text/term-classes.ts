@@ -7,11 +7,18 @@ function createTermSet(phrases: string[]): ReadonlySet<string> {
 
 /** Modifiers that a member leaves unsaid, such as "raw" for a banana. */
 export const IMPLIED_MODIFIERS = createTermSet(WORDS.impliedModifiers);
+/** Modifiers that change the nutrients considerably, such as "fried". */
+export const STRONG_MODIFIERS = createTermSet(WORDS.strongModifiers);
 /** Dishes that are named after their contents, such as "sandwich". */
 export const FILLED_DISHES = createTermSet(WORDS.filledDishes);
 export const FILLINGS = createTermSet(WORDS.fillings);
 /** Foods for which a preceding food is a flavor, such as "cake". */
 export const FLAVORED_FOODS = createTermSet(WORDS.flavoredFoods);
+/** Words that make a food an attribute of another, as in "with vanilla filling". */
+export const ATTRIBUTES = createTermSet(WORDS.attributes);
+export const SANDWICH_BREADS = createTermSet(WORDS.sandwichBreads);
+/** Modifiers that can stand for an unnamed food, as in "a burger and a drink". */
+export const PLACEHOLDERS = createTermSet(WORDS.placeholders);
 export const SEASONINGS = createTermSet(WORDS.seasonings);
 export const HOT_DRINKS = createTermSet(WORDS.hotDrinks);
 
@@ -27,6 +34,7 @@ const DISH_CLASSES = DISHES.map(({ names, bases, includes }) => ({
 const MODIFIERS = createTermSet([
   ...WORDS.modifiers,
   ...WORDS.impliedModifiers,
+  ...WORDS.strongModifiers,
   ...WORDS.brands,
   ...Object.keys(AMOUNTS.sizes),
 ]);

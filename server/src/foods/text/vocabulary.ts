@@ -6,7 +6,8 @@ const numberTableSchema = z.record(z.string(), z.number());
 
 const connectorSchema = z.enum([
   'boundary',
-  'list',
+  'comma',
+  'conjunction',
   'alternative',
   'addition',
   'base',
@@ -30,7 +31,9 @@ function readVocabularyFile<Content>(name: string, schema: z.ZodType<Content>): 
   return schema.parse(JSON.parse(readDataFile(`vocabulary/${name}.json`)));
 }
 
-export const UNITS = readVocabularyFile('units', z.record(z.string(), unitSchema));
+export const UNITS = new Map(
+  Object.entries(readVocabularyFile('units', z.record(z.string(), unitSchema))),
+);
 export const SYNONYMS = readVocabularyFile('synonyms', z.record(z.string(), phrasesSchema));
 export const CONNECTORS = readVocabularyFile(
   'connectors',
@@ -45,6 +48,7 @@ export const AMOUNTS = readVocabularyFile(
     multipliers: numberTableSchema,
     each: phrasesSchema,
     energyUnits: numberTableSchema,
+    macros: z.record(z.string(), z.enum(['proteinG', 'carbsG', 'fatG'])),
     sizes: z.record(z.string(), z.object({ factor: z.number(), aliases: phrasesSchema })),
   }),
 );
@@ -56,10 +60,14 @@ export const WORDS = readVocabularyFile(
     negations: phrasesSchema,
     modifiers: phrasesSchema,
     impliedModifiers: phrasesSchema,
+    strongModifiers: phrasesSchema,
     brands: phrasesSchema,
     filledDishes: phrasesSchema,
     fillings: phrasesSchema,
     flavoredFoods: phrasesSchema,
+    attributes: phrasesSchema,
+    sandwichBreads: phrasesSchema,
+    placeholders: phrasesSchema,
     seasonings: phrasesSchema,
     hotDrinks: phrasesSchema,
   }),
