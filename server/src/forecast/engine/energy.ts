@@ -20,7 +20,7 @@ const MIN_TDEE_DAY_COUNT = 7;
 const RECENT_WINDOW_DAYS = 7;
 const MIN_USUAL_DAY_COUNT = 3;
 /** The share of a logged change of intake that enters the rate, by whether a weigh-in followed. */
-const LOG_WEIGHT_BEFORE_WEIGH_IN = 0.1;
+const LOG_WEIGHT_BEFORE_WEIGH_IN = 0.05;
 const LOG_WEIGHT_AFTER_WEIGH_IN = 0.3;
 
 export interface Expenditure {

@@ -1,13 +1,10 @@
 import { linearRegression, rootMeanSquare } from 'simple-statistics';
 import { fitLine } from './line-fit.js';
 import type { ModelParameters } from './model-parameters.js';
+import { MONTH_DAYS } from './monthly-pattern.js';
 import { clampValue, smoothExponentially } from './numbers.js';
 import type { TrendPoint } from './trend.js';
 
-const MONTH_DAYS = 28;
-/** Persistence starts at 1, with the weight of a month of 1 kg changes that carried on. */
-const PRIOR_PERSISTENCE_WEIGHT = MONTH_DAYS;
-const MIN_PERSISTENCE = 0.3;
 /** A slope measured over this many days counts half. */
 const HALF_MATURITY_DAYS = 14;
 const MIN_DEVIATION_KG = 0.01;
@@ -22,20 +19,6 @@ export interface Pace {
   maturity: number;
   /** The part of the slope that is expected to continue. */
   kgPerDay: number;
-}
-
-/** Returns the share of a month's trend change that this member has repeated in the next month. */
-export function measurePersistence(segment: TrendPoint[]): number {
-  let productSum = PRIOR_PERSISTENCE_WEIGHT;
-  let squareSum = PRIOR_PERSISTENCE_WEIGHT;
-  for (const [index, start] of segment.entries()) {
-    const [middle, end] = [segment[index + MONTH_DAYS], segment[index + 2 * MONTH_DAYS]];
-    if (!middle || !end) break;
-    const firstChangeKg = middle.trendKg - start.trendKg;
-    productSum += firstChangeKg * (end.trendKg - middle.trendKg);
-    squareSum += firstChangeKg ** 2;
-  }
-  return clampValue(productSum / squareSum, MIN_PERSISTENCE, 1);
 }
 
 /** Keeps kgPerDay within what the last month's weigh-ins allow, so that a stop shows early. */

@@ -1,7 +1,8 @@
 import { variance } from 'simple-statistics';
 import type { ModelParameters } from './model-parameters.js';
+import { measureMonthlyPattern, MONTH_DAYS } from './monthly-pattern.js';
 import { smoothExponentially } from './numbers.js';
-import { estimatePace, measurePersistence, type Pace } from './pace.js';
+import { estimatePace, type Pace } from './pace.js';
 import { removeSpikes } from './spikes.js';
 import type { TrendPoint } from './trend.js';
 
@@ -12,9 +13,9 @@ const MIN_CLOSED_LAG_SHARE = 0.75;
 const NOISE_WINDOW_DAYS = 112;
 const PRIOR_NOISE_VARIANCE = 0.3;
 const PRIOR_WEIGH_IN_COUNT = 5;
-const BASE_DRIFT_VARIANCE_PER_DAY = 0.038;
-const DRIFT_PER_NOISE_VARIANCE = 0.025;
-const BASE_RATE_SD_KG_PER_DAY = 0.011;
+const MIN_DRIFT_VARIANCE_PER_DAY = 0.011;
+/** The rate is at least as uncertain as the mean drift of this many days. */
+const RATE_AVERAGING_DAYS = 400;
 const RELATIVE_RATE_SD = 0.19;
 const UNKNOWN_RATE_SD_KG_PER_DAY = 0.04;
 
@@ -23,7 +24,6 @@ export interface WeightEstimate {
   /** The estimated weight on the last day, minus the trend. */
   lagKg: number;
   kgPerDay: number;
-  consistency: number;
   noiseVariance: number;
   driftVariancePerDay: number;
   rateVariance: number;
@@ -54,16 +54,16 @@ function estimateNoiseVariance(segment: TrendPoint[]): number {
 /** Estimates the current weight and pace from segment, whose points are on consecutive days. */
 export function estimateWeight(segment: TrendPoint[], parameters: ModelParameters): WeightEstimate {
   const points = removeSpikes(segment.slice(-PACE_WINDOW_DAYS - 1));
-  const pace = estimatePace(points, measurePersistence(segment), parameters);
-  const noiseVariance = estimateNoiseVariance(segment);
+  const { persistence, residualVariance } = measureMonthlyPattern(segment);
+  const pace = estimatePace(points, persistence, parameters);
+  const driftVariancePerDay = MIN_DRIFT_VARIANCE_PER_DAY + residualVariance / MONTH_DAYS;
   return {
     lagKg: estimateLag(points, pace, parameters.levelSmoothing),
     kgPerDay: pace.kgPerDay,
-    consistency: pace.consistency,
-    noiseVariance,
-    driftVariancePerDay: BASE_DRIFT_VARIANCE_PER_DAY + DRIFT_PER_NOISE_VARIANCE * noiseVariance,
+    noiseVariance: estimateNoiseVariance(segment),
+    driftVariancePerDay,
     rateVariance:
-      BASE_RATE_SD_KG_PER_DAY ** 2 +
+      driftVariancePerDay / RATE_AVERAGING_DAYS +
       (RELATIVE_RATE_SD * pace.slopeKgPerDay) ** 2 +
       (UNKNOWN_RATE_SD_KG_PER_DAY * (1 - pace.maturity)) ** 2,
   };
