@@ -23,6 +23,7 @@ export interface Persona extends SeedAccount {
   loggedMealCount: number;
   weekdayKcal: number;
   weekendKcal: number;
+  hasFitnessData: boolean;
 }
 
 export const PERSONAS: Persona[] = [
@@ -46,6 +47,7 @@ export const PERSONAS: Persona[] = [
     loggedMealCount: 4,
     weekdayKcal: 1930,
     weekendKcal: 2350,
+    hasFitnessData: true,
   },
   {
     email: 'free@example.com',
@@ -67,6 +69,7 @@ export const PERSONAS: Persona[] = [
     loggedMealCount: 1,
     weekdayKcal: 1600,
     weekendKcal: 1700,
+    hasFitnessData: false,
   },
   {
     email: 'maintain@example.com',
@@ -88,5 +91,6 @@ export const PERSONAS: Persona[] = [
     loggedMealCount: 4,
     weekdayKcal: 2000,
     weekendKcal: 2100,
+    hasFitnessData: false,
   },
 ];

@@ -40,10 +40,11 @@ export function seedAccount(
   seed: SeedAccount,
   now: Date,
   buildLogs: (user: UserRow) => SeedLogs,
-): Promise<void> {
+): Promise<UserRow> {
   return database.runInTransaction(async () => {
     const user = await findOrCreateUser(database, seed, now);
     await insertNewLogs(database, user, buildLogs(user), now);
     await replayForecasts(database, user, toLocalDate(now, user.timeZone));
+    return user;
   });
 }
