@@ -10,7 +10,12 @@ import { type ForecastInput, type GoalTerms, WEIGHT_WINDOW_DAYS } from './foreca
 import { getGoalDirection, hasReachedTarget, MAX_GOAL_DAYS } from './goal-progress.js';
 import { MODEL_PARAMETERS } from './model-parameters.js';
 import { roundKg } from './numbers.js';
-import { countDaysBetween, getCurrentSegment, type TrendPoint } from './trend.js';
+import {
+  countDaysBetween,
+  getCurrentSegment,
+  MAX_TREND_GAP_DAYS,
+  type TrendPoint,
+} from './trend.js';
 import { estimateWeight, type WeightEstimate } from './weight-model.js';
 
 export const LAG_CLOSING_DAYS = 7;
@@ -36,14 +41,18 @@ export function computeProjection(input: ForecastInput, parameters = MODEL_PARAM
   const estimate = estimateWeight(segment, parameters);
   const expenditure = estimateExpenditure(input);
   const { tdeeKcal } = expenditure;
-  const recentIntakeKcal =
-    segment.length === 1 ? tdeeKcal : estimateRecentIntake(input, tdeeKcal, estimate.kgPerDay);
+  const elapsedDays = countDaysBetween(start.date, input.today);
+  // One day shows no pace, and neither does a trend that the next weigh-in will restart.
+  const hasPace = segment.length > 1 && elapsedDays <= MAX_TREND_GAP_DAYS;
+  const recentIntakeKcal = hasPace
+    ? estimateRecentIntake(input, tdeeKcal, estimate.kgPerDay)
+    : tdeeKcal;
   return {
     ...estimate,
     kgPerDay: (recentIntakeKcal - tdeeKcal) / KCAL_PER_KG,
     startDate: start.date,
     startKg: start.trendKg,
-    elapsedDays: countDaysBetween(start.date, input.today),
+    elapsedDays,
     segment,
     expenditure,
     recentIntakeKcal,
@@ -51,7 +60,7 @@ export function computeProjection(input: ForecastInput, parameters = MODEL_PARAM
 }
 
 export function projectWeight({ startKg, lagKg, kgPerDay }: Projection, day: number): number {
-  return startKg + lagKg * Math.min(day / LAG_CLOSING_DAYS, 1) + kgPerDay * day;
+  return Math.max(0, startKg + lagKg * Math.min(day / LAG_CLOSING_DAYS, 1) + kgPerDay * day);
 }
 
 export function projectPoint(projection: Projection, day: number): ForecastPoint {
@@ -62,7 +71,7 @@ export function projectPoint(projection: Projection, day: number): ForecastPoint
   return {
     date: addDays(startDate, day),
     kg: roundKg(kg),
-    lowKg: roundKg(kg - halfWidthKg),
+    lowKg: roundKg(Math.max(0, kg - halfWidthKg)),
     highKg: roundKg(kg + halfWidthKg),
   };
 }

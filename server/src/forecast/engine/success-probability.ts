@@ -9,6 +9,8 @@ import { countDaysBetween } from './trend.js';
 
 const DEFAULT_HORIZON_DAYS = 365;
 const MAINTENANCE_HORIZON_DAYS = 84;
+/** A path that needs over this many times the projected duration counts as not arriving. */
+const MAX_DELAY_FACTOR = 4;
 
 export function getProbabilityHorizon(input: ForecastInput): ProbabilityHorizon {
   if (input.goal.type === 'maintain')
@@ -37,7 +39,7 @@ export function computeGoalDateRange(
 ): GoalDateRange {
   const { startDate, elapsedDays } = projection;
   const goalDay = countDaysBetween(startDate, goalDate);
-  const dayCount = Math.min(4 * goalDay, elapsedDays + MAX_GOAL_DAYS);
+  const dayCount = Math.min(MAX_DELAY_FACTOR * goalDay, elapsedDays + MAX_GOAL_DAYS);
   const reachedDays = [
     goalDay,
     ...simulatePaths(projection, goal, dayCount).flatMap((path) => path.reachedDay ?? []),

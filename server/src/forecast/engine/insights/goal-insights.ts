@@ -1,12 +1,17 @@
 import type { LocalDate } from '../../../time/local-date.js';
 import type { Insight } from '../../insights.dto.js';
-import { KCAL_PER_KG } from '../energy.js';
+import { KCAL_PER_KG, toDailyKcal } from '../energy.js';
 import { getGoalDirection, getUpcomingTargetDate, isInMaintenanceRange } from '../goal-progress.js';
 import { capPace } from '../intake-target.js';
 import { roundKg } from '../numbers.js';
 import { findCrossingDate, type Projection, projectWeight } from '../projection.js';
 import { countDaysBetween } from '../trend.js';
-import { type InsightContext, suggestCorrection, toSafeAdjustment } from './insight-context.js';
+import {
+  ADJUSTMENT_STEP_KCAL,
+  type InsightContext,
+  suggestCorrection,
+  toSafeAdjustment,
+} from './insight-context.js';
 
 const RANGE_LOOKAHEAD_DAYS = 28;
 const PROGRESS_WINDOW_DAYS = 28;
@@ -20,17 +25,25 @@ function measureTrendChange({ segment, startKg }: Projection): {
   return { changeKg: roundKg(startKg - (first?.trendKg ?? startKg)), dayCount: laterPoints.length };
 }
 
-/** Returns the change of pace that meets targetDate, in kg a day, as far as the pace cap allows. */
-function computeCatchUpPace({ goal, projection }: InsightContext, targetDate: LocalDate): number {
+/** Returns the change of daily intake that meets targetDate, as far as the pace cap allows. */
+function computeCatchUpKcal({ goal, projection }: InsightContext, targetDate: LocalDate): number {
   const direction = getGoalDirection(goal);
   const targetDay = Math.max(1, countDaysBetween(projection.startDate, targetDate));
-  const requiredChange = (goal.targetWeightKg - projectWeight(projection, targetDay)) / targetDay;
+  const shortfallKg = direction * (goal.targetWeightKg - projectWeight(projection, targetDay));
+
   // The projection discounts an uneven pace, but the cap applies to the pace as it is.
   const { changeKg, dayCount } = measureTrendChange(projection);
-  const kgPerDay =
-    direction * Math.max(direction * projection.kgPerDay, (direction * changeKg) / dayCount);
-  const safeKgPerDay = capPace((kgPerDay + requiredChange) * 7, projection.startKg) / 7;
-  return direction * Math.max(0, direction * (safeKgPerDay - kgPerDay));
+  const weeklyProgressKg =
+    7 * Math.max(direction * projection.kgPerDay, (direction * changeKg) / dayCount);
+  const maxWeeklyProgressKg = Math.abs(capPace(direction * Infinity, projection.startKg));
+  const maxStepCount = Math.floor(
+    toDailyKcal(maxWeeklyProgressKg - weeklyProgressKg) / ADJUSTMENT_STEP_KCAL,
+  );
+  const kcal = Math.min(
+    (shortfallKg * KCAL_PER_KG) / targetDay,
+    maxStepCount * ADJUSTMENT_STEP_KCAL,
+  );
+  return direction * Math.max(0, kcal);
 }
 
 /** Finds the daily change that restores the target date, within the pace cap and the floor. */
@@ -39,8 +52,7 @@ export function detectScheduleDelay(context: InsightContext): Insight | null {
   const targetDate = getUpcomingTargetDate(context);
   if (!targetDate || forecast.status === 'on_track') return null;
 
-  const changeKcal = computeCatchUpPace(context, targetDate) * KCAL_PER_KG;
-  const adjustmentKcal = toSafeAdjustment(context, changeKcal);
+  const adjustmentKcal = toSafeAdjustment(context, computeCatchUpKcal(context, targetDate));
   const kgPerDay = projection.kgPerDay + adjustmentKcal / KCAL_PER_KG;
   const achievableDate = findCrossingDate({ ...projection, kgPerDay }, goal);
   return {
