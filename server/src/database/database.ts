@@ -16,7 +16,7 @@ export class Database implements OnApplicationShutdown {
   private readonly currentTransaction = new AsyncLocalStorage<DatabaseClient>();
   private readonly logger = new Logger(Database.name);
 
-  constructor(@Inject(CONFIG) config: Config) {
+  constructor(@Inject(CONFIG) config: Pick<Config, 'DATABASE_URL' | 'DATABASE_POOL_SIZE'>) {
     this.pool = new Pool({
       connectionString: config.DATABASE_URL,
       max: config.DATABASE_POOL_SIZE,

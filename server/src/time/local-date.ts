@@ -1,18 +1,29 @@
-import { tz, tzOffset } from '@date-fns/tz';
+import { tzOffset } from '@date-fns/tz';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { parseISO } from 'date-fns/parseISO';
 
 /** A calendar date with no time zone, as YYYY-MM-DD. String order is date order. */
 export type LocalDate = string;
 
+function getOffsetMs(epochMs: number, timeZone: string): number {
+  return tzOffset(timeZone, new Date(epochMs)) * millisecondsInMinute;
+}
+
 export function toLocalDate(instant: Date, timeZone: string): LocalDate {
-  const wallClockMs = instant.getTime() + tzOffset(timeZone, instant) * millisecondsInMinute;
+  const wallClockMs = instant.getTime() + getOffsetMs(instant.getTime(), timeZone);
   return fromDayNumber(Math.floor(wallClockMs / millisecondsInDay));
 }
 
-/** Returns the instant at which clocks in timeZone show date and time (HH:mm or HH:mm:ss). */
+/**
+ * Returns the instant at which clocks in timeZone show date and time (HH:mm or HH:mm:ss). At a
+ * daylight-saving change, a repeated time is its first occurrence and a skipped time moves forward.
+ */
 export function toInstant(date: LocalDate, time: string, timeZone: string): Date {
-  return new Date(parseISO(`${date}T${time}`, { in: tz(timeZone) }).getTime());
+  const wallClockMs = Date.parse(`${date}T${time}Z`);
+  const earlierOffsetMs = getOffsetMs(wallClockMs - millisecondsInDay, timeZone);
+  const offsetMs = getOffsetMs(wallClockMs - earlierOffsetMs, timeZone);
+  const isSkippedTime =
+    offsetMs !== earlierOffsetMs && getOffsetMs(wallClockMs - offsetMs, timeZone) !== offsetMs;
+  return new Date(wallClockMs - (isSkippedTime ? earlierOffsetMs : offsetMs));
 }
 
 /** Returns the number of days from 1970-01-01 to date. */
