@@ -9,7 +9,7 @@ const CHANNEL_ID = 'restaurant-alerts';
 async function ensureChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: i18next.t('restaurants:alerts.title'),
+    name: i18next.t('restaurants.alerts.title'),
     importance: Notifications.AndroidImportance.HIGH,
   });
 }
