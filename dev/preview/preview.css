@@ -1,0 +1,35 @@
+/* Corrections for the browser, so that the preview looks as the app does on a phone. */
+
+body {
+  background: var(--surface-secondary) !important;
+}
+
+#root {
+  max-width: 430px;
+  margin: 0 auto;
+  overflow: clip;
+}
+
+* {
+  scrollbar-width: none;
+  text-rendering: geometricPrecision;
+}
+
+input,
+textarea {
+  min-width: 0;
+  outline: none;
+  resize: none;
+}
+
+.input__input:focus {
+  box-shadow: inset 0 0 0 1.5px var(--accent);
+}
+
+input[autocomplete='one-time-code'] {
+  opacity: 0 !important;
+}
+
+[role='switch'][aria-checked='true'] .switch__thumb {
+  inset-inline-start: 18px !important;
+}

@@ -1,0 +1,39 @@
+import type { Permission, PermissionStatus } from '@/services/permission/permission.types';
+import { createDevSetting, type DevSetting } from '../controls/devSettings';
+
+export const PERMISSION_NAMES = [
+  'camera',
+  'microphone',
+  'health',
+  'notifications',
+  'location',
+] as const;
+export type PermissionName = (typeof PERMISSION_NAMES)[number];
+
+/** Each system prompt that a phone would have shown, oldest first. */
+const promptsSetting = createDevSetting<PermissionName[]>('permission.prompts', []);
+
+export function getPermissionSetting(
+  name: PermissionName,
+  property: 'status' | 'answer',
+): DevSetting<PermissionStatus> {
+  return createDevSetting<PermissionStatus>(
+    `permission.${name}.${property}`,
+    property === 'status' ? 'undetermined' : 'granted',
+  );
+}
+
+export function createFakePermission(name: PermissionName): Permission {
+  const status = getPermissionSetting(name, 'status');
+  const answer = getPermissionSetting(name, 'answer');
+  return {
+    getStatus: async () => status.get(),
+    async request(): Promise<PermissionStatus> {
+      if (status.get() === 'undetermined' || status.get() === 'denied') {
+        promptsSetting.set([...promptsSetting.get(), name]);
+        status.set(answer.get());
+      }
+      return status.get();
+    },
+  };
+}

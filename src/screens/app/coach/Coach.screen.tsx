@@ -1,0 +1,3 @@
+export function CoachScreen(): null {
+  return null;
+}

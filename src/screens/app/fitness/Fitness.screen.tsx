@@ -1,0 +1,3 @@
+export function FitnessScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LogMealSheet(): null {
+  return null;
+}

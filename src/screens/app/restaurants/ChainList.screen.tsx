@@ -1,0 +1,3 @@
+export function ChainListScreen(): null {
+  return null;
+}

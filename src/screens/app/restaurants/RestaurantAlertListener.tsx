@@ -1,0 +1,3 @@
+export function RestaurantAlertListener(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function RestaurantAlertsScreen(): null {
+  return null;
+}

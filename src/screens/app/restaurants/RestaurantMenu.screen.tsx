@@ -1,0 +1,3 @@
+export function RestaurantMenuScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SaveRestaurantSheet(): null {
+  return null;
+}

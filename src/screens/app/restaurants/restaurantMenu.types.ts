@@ -1,0 +1,3 @@
+export interface RestaurantMenuParams {
+  chainId: string;
+}

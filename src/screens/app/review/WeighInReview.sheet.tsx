@@ -1,0 +1,3 @@
+export function WeighInReviewSheet(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SettingsNavigator(): null {
+  return null;
+}

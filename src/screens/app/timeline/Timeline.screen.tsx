@@ -1,0 +1,3 @@
+export function TimelineScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LogWeightSheet(): null {
+  return null;
+}
