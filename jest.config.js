@@ -1,4 +1,12 @@
 function createProject(platform) {
+  // With lazy imports, a test that renders the app loads only the screens that it visits.
+  const babelTransform = [
+    'babel-jest',
+    {
+      presets: [['babel-preset-expo', { lazyImports: true }]],
+      caller: { name: 'metro', bundler: 'metro', platform },
+    },
+  ];
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -12,6 +20,7 @@ function createProject(platform) {
     },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/mockNativeModules.js'],
+    transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
     transformIgnorePatterns: [
       '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|heroui-native|uniwind|@gorhom|@shopify/flash-list|d3-|internmap))',
       '/node_modules/react-native-reanimated/plugin/',
@@ -22,5 +31,6 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
-  testTimeout: 60_000,
+  // With an empty cache, the first test of a file also compiles the modules that it loads.
+  testTimeout: 300_000,
 };

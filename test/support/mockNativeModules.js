@@ -6,6 +6,12 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
+// MMKV substitutes its own in-memory store under Jest, but still imports Nitro.
+jest.mock('react-native-nitro-modules', () => ({}));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ regionCode: 'GB' }],
+  getCalendars: () => [{ timeZone: 'UTC' }],
+}));
 jest.mock('expo-crypto', () => ({
   ...jest.requireActual('expo-crypto'),
   randomUUID: require('node:crypto').randomUUID,
