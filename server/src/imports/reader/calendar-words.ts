@@ -23,9 +23,9 @@ const monthDates = Array.from({ length: 12 }, (_, index) => new Date(2024, index
 const weekdayDates = Array.from({ length: 7 }, (_, index) => new Date(2024, 0, index + 1));
 
 /** Maps a month's name to its number, 1 to 12. */
-export const MONTH_NUMBERS: ReadonlyMap<string, number> = new Map(
+export const MONTH_NUMBERS: ReadonlyMap<string, number> = new Map<string, number>(
   listNames('month', monthDates).flatMap((names, index) => names.map((name) => [name, index + 1])),
-);
+).set('mrz', 3);
 
 /** Weekdays, ordinal suffixes, prepositions and zone abbreviations: none changes the date. */
 export const DATE_FILLER_WORDS = createWordSet(

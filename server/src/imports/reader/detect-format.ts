@@ -40,7 +40,7 @@ async function readSampleRows(lines: string[], delimiter: string): Promise<strin
 }
 
 function isMeasurementHeader(cells: string[]): boolean {
-  const layout = parseHeader(cells);
+  const layout = parseHeader(cells, { isFirstTable: true });
   return Boolean(layout?.weight ?? layout?.energy ?? layout?.value);
 }
 

@@ -4,7 +4,7 @@ import { createWordSet, hasAnyWord, splitWords } from './words.js';
 const NEUTRAL_WORDS = createWordSet(
   'my of the and in per daily day total actual current recorded logged log entry value',
   'measured measurement reading local de del della di du la en em i am mesure medición messung',
-  'hk quantity type identifier',
+  'measure der hk quantity type identifier',
 );
 
 /** Words that mark energy as eaten rather than burned. */
@@ -26,25 +26,29 @@ const ROLE_VOCABULARY = {
     ),
   },
   timestamp: {
-    keywords: createWordSet('timestamp start when taken measured created zeitpunkt zeitstempel'),
+    keywords: createWordSet(
+      'timestamp start when taken measured recorded logged created zeitpunkt zeitstempel',
+    ),
     qualifiers: createWordSet('time at on unix utc ms'),
   },
   year: { keywords: createWordSet('year jahr année año anno ano jaar') },
   month: { keywords: createWordSet('month monat mois mes mese maand') },
   day: { keywords: createWordSet('day tag jour día giorno dag dzień') },
   time: {
-    keywords: createWordSet('time zeit uhrzeit messzeit heure temps hora ora tijd tid czas время'),
+    keywords: createWordSet(
+      'time zeit uhrzeit messzeit heure temps tiempo tempo hora ora tijd tid czas время',
+    ),
   },
   timeZone: { keywords: createWordSet('zone timezone'), qualifiers: createWordSet('time') },
   utcOffset: { keywords: createWordSet('offset'), qualifiers: createWordSet('time') },
   weight: {
     keywords: createWordSet(
       'weight weights bodyweight weigh wt mass bodymass gewicht körpergewicht lichaamsgewicht',
-      'poids peso vikt vægt vekt paino waga váha hmotnost вес',
+      'poids peso vikt vægt vekt paino waga masa váha hmotnost вес',
       ...MASS_UNIT_WORDS,
     ),
     qualifiers: createWordSet(
-      'body scale morning raw average avg corporal corporel corporeo grams',
+      'body scale morning raw average avg corporal corporel corporeo ciała grams',
     ),
   },
   energy: {

@@ -14,6 +14,7 @@ describe('parseDate', () => {
     'mar. 3 mars 2026',
     '3 de marzo de 2026',
     '3 mrt 2026',
+    'Tue Mar 03 2026 (Central European Time)',
   ])('reads %s as 3 March 2026 under every order', (text) => {
     expect(parseDate(text)).toEqual({ dmy: '2026-03-03', mdy: '2026-03-03', ymd: '2026-03-03' });
   });

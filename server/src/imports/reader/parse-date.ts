@@ -13,6 +13,8 @@ export type DateCandidates = Partial<Record<DateOrder, LocalDate>>;
 const MIN_YEAR = 1900;
 const MAX_YEAR = 2199;
 const TWO_DIGIT_YEAR_PIVOT = 70;
+/** Such as "(Central European Time)" or "[Europe/Berlin]". */
+const ZONE_NAME_PATTERN = /[([]\D{1,50}[)\]]$/;
 const SPREADSHEET_EPOCH_MS = Date.UTC(1899, 11, 30);
 
 function expandYear(yearText: string): number {
@@ -45,7 +47,7 @@ export function expandNumericTimestamp(text: string): string {
 
 /** Parses a date without a time of day. Returns undefined if it is invalid under every order. */
 export function parseDate(text: string): DateCandidates | undefined {
-  const words = splitWords(text);
+  const words = splitWords(text.replace(ZONE_NAME_PATTERN, ''));
   if (!words.every((word) => MONTH_NUMBERS.has(word) || DATE_FILLER_WORDS.has(word))) {
     return undefined;
   }

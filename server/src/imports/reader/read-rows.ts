@@ -57,7 +57,7 @@ export async function readRows(
     if (!isComment) timestamp = layout && readTimestamp(cells, layout, timestamp);
 
     if (isComment || !timestamp) {
-      const header = parseHeader(cells);
+      const header = parseHeader(cells, { isFirstTable: !layout });
       const unit = header ? undefined : findDeclaredUnit(cells);
       layout = header ?? layout;
       declaredUnit = unit ?? declaredUnit;

@@ -30,6 +30,8 @@ export interface TableLayout {
 }
 
 const DATE_ROLES: ColumnRole[] = ['date', 'timestamp', 'day', 'time'];
+/** Marks a moving average, as in "7-day weight". */
+const DAY_COUNT_PATTERN = /\d\W?day/i;
 const LIFTING_WORDS = createWordSet('reps repetitions wiederholungen');
 const FOOD_WORDS = createWordSet('meal food carbs carbohydrates');
 const EXPENDITURE_WORDS = createWordSet(
@@ -64,8 +66,14 @@ function findEnergyColumn(candidates: Column[], tableWords: string[]): Column | 
   return columns.find(hasIntakeWord) ?? (isExpenditureTable ? undefined : columns[0]);
 }
 
-/** Returns undefined unless cells is a header row. */
-export function parseHeader(cells: string[]): TableLayout | undefined {
+/**
+ * Returns undefined unless cells is a header row. If a file's first table has no known date header,
+ * any column before its weight can hold the date.
+ */
+export function parseHeader(
+  cells: string[],
+  { isFirstTable }: { isFirstTable: boolean },
+): TableLayout | undefined {
   if (cells.length < 2) return undefined;
   const columns = cells.map((header, index) => ({
     index,
@@ -74,15 +82,17 @@ export function parseHeader(cells: string[]): TableLayout | undefined {
   const findColumns = (role: ColumnRole): Column[] =>
     columns.filter(({ words }) => hasRole(words, role));
   const tableWords = columns.flatMap(({ words }) => words);
-  const weights = hasAnyWord(tableWords, LIFTING_WORDS) ? [] : findColumns('weight');
-
+  const weights = hasAnyWord(tableWords, LIFTING_WORDS)
+    ? []
+    : findColumns('weight').filter((column) => !DAY_COUNT_PATTERN.test(getCell(cells, column)));
   const energies = findColumns('energy');
   const dates = [...new Set(DATE_ROLES.flatMap(findColumns))];
 
-  // Spreadsheets often leave a leading date column unnamed, or keep figures beside the header.
+  // Spreadsheets sometimes keep figures beside the header.
   const hasNumber = cells.some((cell) => /^[\d.,]+$/.test(cell));
-  const hasUnnamedDate = cells[0] === '' && !hasNumber && weights.some(hasNameBesidesUnit);
-  if (dates.length === 0 && hasUnnamedDate) dates.push(...columns.slice(0, 1));
+  if (dates.length === 0 && isFirstTable && !hasNumber) {
+    dates.push(...columns.slice(0, weights.find(hasNameBesidesUnit)?.index ?? 0));
+  }
   if (dates.length === 0 || (hasNumber && weights.length + energies.length === 0)) return undefined;
 
   const [[year], [month], [day]] = [findColumns('year'), findColumns('month'), findColumns('day')];
