@@ -14,7 +14,7 @@ import { readSr28Foods } from './sr28-foods.js';
 
 /** The everyday foods, SR28 and any FNDDS records, indexed in memory. */
 export class FoodCatalog {
-  private readonly foods: Food[];
+  private readonly names: IndexedName[];
   private readonly namesByHeadTerm: Map<string, IndexedName[]>;
   private readonly spelling: SpellingCorrector;
   private searchIndex?: FoodSearchIndex;
@@ -22,18 +22,26 @@ export class FoodCatalog {
   constructor(fnddsRecords: FnddsRecord[] = []) {
     const sr28Foods = readSr28Foods();
     const everydayFoods = readEverydayFoods(sr28Foods);
-    this.foods = [...everydayFoods, ...fnddsRecords.map(convertFnddsRecord), ...sr28Foods.values()];
-    const names = this.foods.flatMap(indexNames);
-    this.namesByHeadTerm = groupByHeadTerm(names);
+    // Grades and trims of one cut share a name.
+    const sr28FoodsByName = new Map(
+      Array.from(sr28Foods.values(), (food) => [food.name, food] as const).toReversed(),
+    );
+    const foods = [
+      ...everydayFoods,
+      ...fnddsRecords.map(convertFnddsRecord),
+      ...sr28FoodsByName.values(),
+    ];
+    this.names = foods.flatMap(indexNames);
+    this.namesByHeadTerm = groupByHeadTerm(this.names);
     this.spelling = new SpellingCorrector(
       everydayFoods.flatMap((food) => food.aliases),
-      new Set(names.flatMap((name) => name.terms)),
+      new Set(this.names.flatMap((name) => name.terms)),
     );
   }
 
   /** Tokenizes a member's text after correcting its typing errors. */
   tokenizeInput(text: string): Token[] {
-    return tokenizeWords(splitWords(text).map((word) => this.spelling.correctWord(word)));
+    return tokenizeWords(splitWords(text).flatMap((word) => this.spelling.correctWord(word)));
   }
 
   /** A word that is not English is presumed to name a food, listed or not. */
@@ -56,7 +64,7 @@ export class FoodCatalog {
   }
 
   searchFoods(query: string, limit: number): Food[] {
-    this.searchIndex ??= new FoodSearchIndex(this.foods);
+    this.searchIndex ??= new FoodSearchIndex(this.names);
     return this.searchIndex.searchFoods(query, limit);
   }
 }

@@ -15,6 +15,9 @@ const STRONG_MODIFIER_WEIGHT = 0.6;
 /** Either side of "or" suffices, as in "Cake or cupcake". */
 const ALTERNATIVE_FACTOR = 0.5;
 
+/** Bounds the time of a match. SR28 has 961 cuts of beef; search still finds them all. */
+const MAX_NAMES_PER_HEAD_TERM = 300;
+
 /** One alias of a food. weights is parallel to terms. */
 export interface IndexedName {
   food: Food;
@@ -90,13 +93,17 @@ export function indexNames(food: Food): IndexedName[] {
   });
 }
 
-/** Maps each head term to the aliases that have it. */
+/** Maps each head term to the aliases that have it, the popular and short ones first. */
 export function groupByHeadTerm(names: IndexedName[]): Map<string, IndexedName[]> {
   const namesByHeadTerm = new Map<string, IndexedName[]>();
-  for (const name of names) {
+  const sortedNames = names.toSorted(
+    (left, right) =>
+      right.food.popularity - left.food.popularity || left.terms.length - right.terms.length,
+  );
+  for (const name of sortedNames) {
     for (const term of name.headTerms) {
       const group = namesByHeadTerm.get(term) ?? [];
-      group.push(name);
+      if (group.length < MAX_NAMES_PER_HEAD_TERM) group.push(name);
       namesByHeadTerm.set(term, group);
     }
   }

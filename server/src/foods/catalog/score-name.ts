@@ -1,3 +1,4 @@
+import { FLAVORS } from '../text/term-classes.js';
 import { computeTermWeight, hasTerm, type IndexedName } from './name-index.js';
 
 const HEAD_TERM_WEIGHT = 1.4;
@@ -18,13 +19,13 @@ const MIN_RECALL = 0.3;
 const MIN_RECALL_WITHOUT_HEAD_TERM = 0.5;
 const MIN_PRECISION = 0.25;
 /** Aliases other than USDA descriptions are short, and each of their words is significant. */
-const MIN_SHORT_ALIAS_PRECISION = 0.68;
+const MIN_SHORT_ALIAS_PRECISION = 0.75;
 
 export interface Query {
   weightsByTerm: Map<string, number>;
   /** Terms of the phrases that follow the food, such as "with icing". A match need not have them. */
   weightsByDetailTerm: Map<string, number>;
-  /** The last food term. */
+  /** The last food term, other than a trailing flavor as in "Gatorade grape". */
   headTerm: string;
 }
 
@@ -46,7 +47,8 @@ export function buildQuery(
     term,
     isFoodTerm(term) ? 1 : Math.min(computeTermWeight(term), DESCRIPTOR_WEIGHT),
   ];
-  const headTerm = terms.findLast(isFoodTerm) ?? '';
+  const foodTerms = terms.filter(isFoodTerm);
+  const headTerm = foodTerms.findLast((term) => !FLAVORS.has(term)) ?? foodTerms.at(-1) ?? '';
   return {
     weightsByTerm: new Map(terms.map(toEntry)).set(headTerm, HEAD_TERM_WEIGHT),
     weightsByDetailTerm: new Map(detailTerms.map(toEntry)),

@@ -21,7 +21,10 @@ function isSuffix({ connector, tokens }: Segment, previous: Segment): boolean {
   if (connector === 'boundary') return false;
   if (amount.nutrients) return previousAmount.nutrients?.kcal === undefined;
   if (amount.measure) return !previousAmount.measure && !hasArticle;
-  if (connector === 'context' || (hasArticle && (!amount.unit || connector === 'addition')))
+  if (
+    connector === 'context' ||
+    (hasArticle && (!amount.unit || connector === 'addition' || connector === 'conjunction'))
+  )
     return false;
   return !hasExplicitAmount(tokens) || !hasExplicitAmount(previous.tokens);
 }

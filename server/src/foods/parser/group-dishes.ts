@@ -17,11 +17,11 @@ function canContinueDish(dish: Segment, { connector, tokens }: Segment): boolean
   if (connector === 'boundary') return false;
   const startsWithTerm = tokens[0]?.type === 'term';
   // The amount in "mac and cheese 200 g" belongs to the whole dish.
-  if (
-    hasExplicitAmount(tokens) &&
-    (hasExplicitAmount(dish.tokens) || tokens.at(-1)?.type === 'term')
-  )
-    return false;
+  const leadingTokens = tokens.slice(
+    0,
+    tokens.findLastIndex(({ type }) => type === 'term'),
+  );
+  if (hasExplicitAmount(hasExplicitAmount(dish.tokens) ? tokens : leadingTokens)) return false;
   return startsWithTerm || !isListConnector(connector);
 }
 

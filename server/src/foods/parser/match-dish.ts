@@ -1,13 +1,21 @@
 import type { FoodCatalog } from '../catalog/food-catalog.js';
 import { hasTerm, type IndexedName } from '../catalog/name-index.js';
 import type { FoodMatch } from '../catalog/score-name.js';
-import { ATTRIBUTES, FILLED_DISHES, FILLINGS, listDishTerms } from '../text/term-classes.js';
+import {
+  ATTRIBUTES,
+  FILLED_DISHES,
+  FILLINGS,
+  listDishTerms,
+  SANDWICH_BREADS,
+} from '../text/term-classes.js';
 import { extractTerms } from '../text/tokenize.js';
 import type { Connector } from '../text/vocabulary.js';
 import { isListConnector, listFoodTerms, listTerms, type Segment } from './segment.js';
 
 const MIN_DISH_PRECISION = 0.68;
 const MAX_CANDIDATE_COUNT = 30;
+/** A name lists at most three foods, as in "bacon, egg and cheese". */
+const MAX_LISTED_DETAIL_COUNT = 2;
 const NAME_PART_SEPARATOR = /\b(?:and|with|on|in)\b|&/i;
 const DESCRIPTIVE_CONNECTORS: Connector[] = ['ingredient', 'source', 'context', 'alternative'];
 
@@ -40,13 +48,17 @@ function listsSeparately({ alias }: IndexedName, leftTerm = '', rightTerm = ''):
   );
 }
 
+function isFilledDish(dishTerms: string[]): boolean {
+  return dishTerms.some((term) => FILLED_DISHES.has(term));
+}
+
 function isInName(
   name: IndexedName,
   dishTerms: string[],
   { relation, foodTerms }: Detail,
 ): boolean {
   if (foodTerms.length === 0 || !foodTerms.every((term) => name.terms.includes(term))) return false;
-  const isFilling = !isListConnector(relation) && dishTerms.some((term) => FILLED_DISHES.has(term));
+  const isFilling = !isListConnector(relation) && isFilledDish(dishTerms);
   return (
     isFilling ||
     DESCRIPTIVE_CONNECTORS.includes(relation) ||
@@ -66,11 +78,11 @@ function isImplied(name: IndexedName, dishTerms: string[], detail: Detail): bool
   const includedTerms = [
     ...extractTerms(name.food.ingredients),
     ...listDishTerms([...dishTerms, ...name.headTerms], 'includes'),
-    ...dishTerms,
   ];
-  return foodTerms.every(
-    (term) => includedTerms.includes(term) || (relation === 'ingredient' && FILLINGS.has(term)),
-  );
+  const headTerm = foodTerms.at(-1) ?? '';
+  if (relation === 'ingredient' && FILLINGS.has(headTerm)) return true;
+  if (relation === 'base' && isFilledDish(dishTerms) && SANDWICH_BREADS.has(headTerm)) return true;
+  return includedTerms.includes(headTerm) || foodTerms.every((term) => dishTerms.includes(term));
 }
 
 /**
@@ -90,6 +102,11 @@ export function matchDish(
   // The head term of a list can come last, as in "salt and vinegar chips".
   const connector = details[0]?.connector ?? 'boundary';
   const isList = isListConnector(connector) || connector === 'alternative';
+  if (
+    isList &&
+    details.filter(({ relation }) => isListConnector(relation)).length > MAX_LISTED_DETAIL_COUNT
+  )
+    return [];
   const candidates = isList
     ? catalog.findMatches([...listTerms(dish.tokens), ...detailTerms])
     : catalog.findMatches(listTerms(dish.tokens), detailTerms);

@@ -70,7 +70,8 @@ export function resolveMention(text: string, mention: Mention, previous?: Mentio
       : readAmount(mention.tokens),
     terms: listTerms(termTokens),
     isPlural: termTokens.some(
-      ({ isPlural, value }) => isPlural && match?.name.headTerms.includes(value),
+      ({ isPlural, value }) =>
+        isPlural && (UNITS.has(value) || match?.name.headTerms.includes(value)),
     ),
   };
   // Stated nutrients come from a label or a menu, and the catalog's would contradict them.

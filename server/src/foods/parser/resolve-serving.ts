@@ -100,7 +100,7 @@ export function resolveServing(food: Food, similarFoods: Food[], request: Servin
   if (exactPortion) return toServing(exactPortion, measure.quantity);
 
   // "half my fries" counts servings, not pieces.
-  const countsPieces = count !== undefined && (count > 1 || !isPlural);
+  const countsPieces = count !== undefined && (count >= 2 || !isPlural);
   if (unit || countsPieces) {
     const portion = unit
       ? findUnitPortion(food, similarFoods, unit, hints)
@@ -109,7 +109,9 @@ export function resolveServing(food: Food, similarFoods: Food[], request: Servin
     return toServing(applySize(food.usualPortion, size), (count ?? 1) * food.usualQuantity);
   }
 
-  const portion = selectNamedPortion(food, hints) ?? food.usualPortion;
+  // "broccoli florets" is a usual portion, not one floret.
+  const portion =
+    selectNamedPortion(food, { size, terms: isPlural ? [] : terms }) ?? food.usualPortion;
   return toServing(
     applySize(portion, size),
     (count ?? 1) * computeUncountedQuantity(food, portion, isPlural && count === undefined),

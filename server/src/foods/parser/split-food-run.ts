@@ -8,6 +8,7 @@ import { readAmount } from './read-amount.js';
 import { listFoodTerms, listTerms } from './segment.js';
 
 const MAX_TOKENS_PER_FOOD = 6;
+const MAX_TOKENS_PER_RUN = 30;
 const MIN_SINGLE_FOOD_PRECISION = 0.55;
 const MIN_EXACT_PRECISION = 0.9;
 
@@ -50,8 +51,8 @@ function isFlavoredFood(foodTerms: string[]): boolean {
 export function splitFoodRun(mention: Mention, catalog: FoodCatalog): Mention[] {
   const foodTerms = listFoodTerms(mention.tokens, catalog);
   const [bestMatch] = mention.matches;
-  if (mention.segmentCount > 1 || foodTerms.length < 2 || explainsTerms(bestMatch, foodTerms))
-    return [mention];
+  if (mention.segmentCount > 1 || mention.tokens.length > MAX_TOKENS_PER_RUN) return [mention];
+  if (foodTerms.length < 2 || explainsTerms(bestMatch, foodTerms)) return [mention];
   if (bestMatch && readAmount(mention.tokens).measure) return [mention];
 
   const foods: Mention[] = [];

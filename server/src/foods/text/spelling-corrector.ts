@@ -5,6 +5,7 @@ import { CONNECTORS, SYNONYMS, UNITS, WORDS } from './vocabulary.js';
 
 const MIN_LENGTH_FOR_ONE_EDIT = 4;
 const MIN_LENGTH_FOR_TWO_EDITS = 8;
+const MIN_COMPOUND_PART_LENGTH = 3;
 const MAX_CORRECTED_LENGTH = 20;
 
 function listWords(phrases: string[]): string[] {
@@ -32,14 +33,16 @@ export class SpellingCorrector {
     for (const word of listWords(phrases)) this.targetCounts.update(word, (count = 0) => count + 1);
   }
 
-  correctWord(word: Word): Word {
+  /** Returns two words for a missing space, as in "porkchop". */
+  correctWord(word: Word): Word[] {
     const { text } = word;
     const isCorrectable =
       text.length + Number(word.isPlural) >= MIN_LENGTH_FOR_ONE_EDIT &&
       text.length <= MAX_CORRECTED_LENGTH &&
       !/\d/.test(text);
-    if (!isCorrectable || this.isValidWord(text)) return word;
-    return { ...word, text: this.findNearestTarget(text) ?? text };
+    if (!isCorrectable || this.isValidWord(text)) return [word];
+    const texts = this.splitCompound(text) ?? [this.findNearestTarget(text) ?? text];
+    return texts.map((correctedText) => ({ ...word, text: correctedText }));
   }
 
   private isValidWord(text: string): boolean {
@@ -49,6 +52,18 @@ export class SpellingCorrector {
       this.vocabularyWords.has(text) ||
       this.targetCounts.has(text)
     );
+  }
+
+  private splitCompound(text: string): string[] | undefined {
+    for (
+      let index = MIN_COMPOUND_PART_LENGTH;
+      index <= text.length - MIN_COMPOUND_PART_LENGTH;
+      index++
+    ) {
+      const parts = [text.slice(0, index), text.slice(index)];
+      if (parts.every((part) => this.targetCounts.has(part))) return parts;
+    }
+    return undefined;
   }
 
   private findNearestTarget(text: string): string | undefined {

@@ -18,7 +18,7 @@ const CLOCK_TIME = String.raw`\d{1,2}(?:[:.]\d\d)?\s?[ap]m\b|\d{1,2}:\d\d\b`;
 const LIST_MARKER = String.raw`^\d{1,2}[.)](?=\s)`;
 const NUMERIC_LABEL = String.raw`\d+(?:[.,]\d+)?\s?(?:%|percent)|\d+(?:st|nd|rd|th)\b|\d\d/\d+`;
 const NUMBER = String.raw`\d[/⁄][1-9]\d?(?:rd|th)?|[¼-¾⅐-⅞]|\d+(?:[-–]| to | or )\d+(?![\d/.,])|\d+(?:[.,]\d+)?|(?<![\p{L}.])\.\d+`;
-const SYMBOL = String.raw`[,;.!?:+&/|•\n]|(?<=\s)[-–—](?=\s)|(?<=\d)"|\p{Extended_Pictographic}`;
+const SYMBOL = String.raw`[,;.!?:+&/|•\n]|\((?!\s*[\d~.])|(?<=\s)[-–—](?=\s)|(?<=\d)"|\p{Extended_Pictographic}`;
 const WORD_PATTERN = new RegExp(
   String.raw`(?<ignored>${CLOCK_TIME}|${LIST_MARKER})|${NUMERIC_LABEL}|(?<number>${NUMBER})|\p{L}[\p{L}\p{M}'’]*|${SYMBOL}`,
   'gimu',
@@ -44,6 +44,7 @@ function parseNumber(text: string): number {
 }
 
 function normalizeWord(word: string): string {
+  if (/^[a-z,]+$/i.test(word)) return word.toLowerCase();
   return word
     .normalize('NFKD')
     .toLowerCase()

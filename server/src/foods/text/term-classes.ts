@@ -19,6 +19,7 @@ export const ATTRIBUTES = createTermSet(WORDS.attributes);
 export const SANDWICH_BREADS = createTermSet(WORDS.sandwichBreads);
 /** Modifiers that can stand for an unnamed food, as in "a burger and a drink". */
 export const PLACEHOLDERS = createTermSet(WORDS.placeholders);
+export const FLAVORS = createTermSet(WORDS.flavors);
 export const SEASONINGS = createTermSet(WORDS.seasonings);
 export const HOT_DRINKS = createTermSet(WORDS.hotDrinks);
 

@@ -68,6 +68,7 @@ export const WORDS = readVocabularyFile(
     attributes: phrasesSchema,
     sandwichBreads: phrasesSchema,
     placeholders: phrasesSchema,
+    flavors: phrasesSchema,
     seasonings: phrasesSchema,
     hotDrinks: phrasesSchema,
   }),
