@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { formatWeekday, ISO_WEEKDAYS } from '@/lib/weekdays';
+import { ChoiceChip } from './ChoiceChip';
+
+interface WeekdayPickerProps {
+  weekdays: number[];
+  onChange: (weekdays: number[]) => void;
+}
+
+export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): ReactNode {
+  function toggleWeekday(toggled: number): void {
+    if (weekdays.includes(toggled)) onChange(weekdays.filter((weekday) => weekday !== toggled));
+    else
+      onChange(ISO_WEEKDAYS.filter((weekday) => weekday === toggled || weekdays.includes(weekday)));
+  }
+
+  return (
+    <View className="flex-row flex-wrap justify-center gap-0.75">
+      {ISO_WEEKDAYS.map((weekday) => (
+        <ChoiceChip
+          key={weekday}
+          role="checkbox"
+          label={formatWeekday(weekday, 'narrow')}
+          accessibilityLabel={formatWeekday(weekday, 'long')}
+          isSelected={weekdays.includes(weekday)}
+          onPress={() => toggleWeekday(weekday)}
+          className="min-w-11 px-0"
+        />
+      ))}
+    </View>
+  );
+}
