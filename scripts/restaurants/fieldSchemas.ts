@@ -16,13 +16,13 @@ export function createDecimalSchema(min: number, max: number): z.ZodType<number,
     .pipe(z.number().min(min).max(max));
 }
 
-/** Parses an empty field as null. */
+/** Parses an empty field, NA or N/A as null. */
 export function allowEmpty<Output>(
   schema: z.ZodType<Output, string>,
 ): z.ZodType<Output | null, string> {
   return z
     .string()
-    .transform((text) => text || null)
+    .transform((text) => (/^(n\/?a)?$/i.test(text) ? null : text))
     .pipe(schema.nullable());
 }
 
@@ -38,7 +38,10 @@ export const kcalSchema = z
 
 export function createChainIdSchema(chainIds: string[]): z.ZodString {
   const knownIds = new Set(chainIds);
-  return z.string().refine((id) => knownIds.has(id), 'Is not in chains.csv');
+  return z
+    .string()
+    .toLowerCase()
+    .refine((id) => knownIds.has(id), 'Is not in chains.csv');
 }
 
 /** The returned schema remembers the ids that it has parsed, so use it for one file. */

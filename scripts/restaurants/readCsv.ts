@@ -14,7 +14,10 @@ interface CsvRow {
 }
 
 function normalizeField(field: string): string {
-  return field.normalize().replaceAll(/\s+/g, ' ').trim();
+  return field
+    .normalize()
+    .replaceAll(/[\s\p{Cc}]+/gu, ' ')
+    .trim();
 }
 
 function parseHeader(line: string): string[] {

@@ -73,7 +73,7 @@ function groupByCategory(rows: ItemRow[]): MenuCategory[] {
 export function readMenus(directory: string): { menus: ChainMenu[]; years: number[] } {
   const chainRows = readCsv(
     join(directory, 'chains.csv'),
-    z.object({ chain_id: createUniqueIdSchema(), name: createTextSchema(100) }),
+    z.object({ chain_id: createUniqueIdSchema().toLowerCase(), name: createTextSchema(100) }),
   );
   const itemRows = readCsv(
     join(directory, 'menu_items.csv'),
