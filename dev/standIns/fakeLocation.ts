@@ -15,8 +15,8 @@ const FIX_INTERVAL_MS = 30_000;
 
 export interface FakeLocation extends LocationTracker {
   /** Replays a stay at position that began durationMs ago and lasts until now. */
-  stayAt(position: Coordinates, durationMs: number): Promise<void>;
-  moveTo(position: Coordinates): Promise<void>;
+  simulateStay(position: Coordinates, durationMs: number): Promise<void>;
+  isUpdating(): boolean;
   /** The phone's location switch. */
   setServicesEnabled(isEnabled: boolean): void;
   areServicesEnabled(): boolean;
@@ -49,7 +49,7 @@ export function createFakeLocation(permission: Permission, clock: Clock): FakeLo
     }
   }
 
-  async function moveTo(destination: Coordinates): Promise<void> {
+  async function changePosition(destination: Coordinates): Promise<void> {
     const origin = position;
     position = destination;
     await emitGeofenceStates(
@@ -77,10 +77,10 @@ export function createFakeLocation(permission: Permission, clock: Clock): FakeLo
     async stopUpdates() {
       isUpdating = false;
     },
-    moveTo,
-    async stayAt(destination, durationMs) {
+    isUpdating: () => isUpdating,
+    async simulateStay(destination, durationMs) {
       fixAgeMs = durationMs;
-      await moveTo(destination);
+      await changePosition(destination);
       for (; fixAgeMs >= 0; fixAgeMs -= FIX_INTERVAL_MS) {
         if (isUpdating && areServicesEnabled)
           await handleEvent?.({ type: 'fix', fix: createFix() });

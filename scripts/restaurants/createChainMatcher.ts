@@ -1,4 +1,4 @@
-import { splitWords } from '@/lib/restaurants/searchText';
+import { normalizeName, splitWords } from '@/lib/restaurants/searchText';
 
 export type ChainMatcher = (name: string, brand: string | null | undefined) => string | null;
 
@@ -9,7 +9,7 @@ export type ChainMatcher = (name: string, brand: string | null | undefined) => s
 export function createChainMatcher(chains: { id: string; name: string }[]): ChainMatcher {
   const chainIds = new Map(
     chains.flatMap(({ id, name }) =>
-      name.split('/').map((alias) => [splitWords(alias).join(''), id] as const),
+      name.split('/').map((alias) => [normalizeName(alias), id] as const),
     ),
   );
 
@@ -19,6 +19,6 @@ export function createChainMatcher(chains: { id: string; name: string }[]): Chai
       const chainId = chainIds.get(brandWords.slice(0, wordCount).join(''));
       if (chainId) return chainId;
     }
-    return chainIds.get(splitWords(name).join('')) ?? null;
+    return chainIds.get(normalizeName(name)) ?? null;
   };
 }

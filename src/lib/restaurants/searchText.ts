@@ -1,4 +1,4 @@
-/** Returns the words of text in lower case, without accents or apostrophes. */
+/** Returns the words of text in lower case, without accents, apostrophes or periods. */
 export function splitWords(text: string): string[] {
   return text
     .normalize('NFD')
@@ -8,11 +8,13 @@ export function splitWords(text: string): string[] {
     .filter(Boolean);
 }
 
-/** Returns text in the form that matchesQuery searches. "Chick-fil-A" becomes "chickfila". */
-export function toSearchText(text: string): string {
-  return splitWords(text).join('');
+/** "Chick-fil-A" and "chick fil a" both become "chickfila". */
+export function normalizeName(name: string): string {
+  return splitWords(name).join('');
 }
 
-export function matchesQuery(searchText: string, queryWords: string[]): boolean {
-  return queryWords.every((word) => searchText.includes(word));
+/** The returned function tests whether a text contains every word of query, or its singular. */
+export function createQueryMatcher(query: string): (text: string) => boolean {
+  const stems = splitWords(query).map((word) => word.replace(/(.{3})s$/, '$1'));
+  return (text) => stems.every((stem) => normalizeName(text).includes(stem));
 }

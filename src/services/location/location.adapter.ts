@@ -65,8 +65,11 @@ async function hasBackgroundAccess(): Promise<boolean> {
 
 /** expo-location's own stop functions throw on Android once background permission is revoked. */
 async function stopTask(taskName: string): Promise<void> {
-  if (await TaskManager.isTaskRegisteredAsync(taskName)) {
+  try {
     await TaskManager.unregisterTaskAsync(taskName);
+  } catch (error) {
+    // Unregistering an unknown task throws. Checking first would race with a concurrent stop.
+    if (await TaskManager.isTaskRegisteredAsync(taskName)) throw error;
   }
 }
 

@@ -1,6 +1,6 @@
 import * as Notifications from 'expo-notifications';
-import i18next from 'i18next';
 import { Platform } from 'react-native';
+import { i18n } from '@/locales/i18n';
 import { toPermissionStatus } from '../permission/toPermissionStatus';
 import type { NotificationTapListener, Notifier } from './notifications.types';
 
@@ -9,7 +9,7 @@ const CHANNEL_ID = 'restaurant-alerts';
 async function ensureChannel(): Promise<void> {
   if (Platform.OS !== 'android') return;
   await Notifications.setNotificationChannelAsync(CHANNEL_ID, {
-    name: i18next.t('restaurants.alerts.title'),
+    name: i18n.t('restaurants.alerts.title'),
     importance: Notifications.AndroidImportance.HIGH,
   });
 }
@@ -18,11 +18,12 @@ function subscribeToTaps(listener: NotificationTapListener): () => void {
   let lastIdentifier: string | undefined;
 
   function deliverTap(response: Notifications.NotificationResponse | null): void {
-    const request = response?.notification.request;
-    // On a cold start the same tap can arrive both as the last response and as an event.
-    if (!request || request.identifier === lastIdentifier) return;
-    lastIdentifier = request.identifier;
+    if (!response) return;
     Notifications.clearLastNotificationResponse();
+    const { request } = response.notification;
+    // On a cold start the same tap can arrive both as the last response and as an event.
+    if (request.identifier === lastIdentifier) return;
+    lastIdentifier = request.identifier;
     listener(request.content.data);
   }
 
