@@ -11,17 +11,15 @@ export class StepsRepository {
   /** A day's count is the platform's total, so it replaces the stored one. */
   async upsertSteps(rows: DailyStepsRow[]): Promise<void> {
     if (rows.length === 0) return;
-    await this.database.client
-      .insert(dailySteps)
-      .values(rows)
-      .onConflictDoUpdate({
-        target: [dailySteps.userId, dailySteps.date],
-        set: {
-          count: sql`excluded.count`,
-          sourceApp: sql`excluded.source_app`,
-          sourceIcon: sql`excluded.source_icon`,
-        },
-      });
+    await this.database.client.execute(sql`
+      insert into ${dailySteps} (user_id, date, count, source_app, source_icon)
+      select * from json_to_recordset(${JSON.stringify(rows)}) as batch(
+        "userId" uuid, date date, count integer, "sourceApp" text, "sourceIcon" text
+      )
+      on conflict (user_id, date) do update set
+        count = excluded.count,
+        source_app = excluded.source_app,
+        source_icon = excluded.source_icon`);
   }
 
   listSteps(userId: string, fromDate: LocalDate, toDate: LocalDate): Promise<DailyStepsRow[]> {

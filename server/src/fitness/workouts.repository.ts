@@ -21,22 +21,25 @@ export class WorkoutsRepository {
   async upsertWorkouts(rows: NewWorkoutRow[]): Promise<void> {
     if (rows.length === 0) return;
     const hasSameStart = sql`${workouts.start} = excluded.start`;
-    await this.database.client
-      .insert(workouts)
-      .values(rows)
-      .onConflictDoUpdate({
-        target: [workouts.userId, workouts.externalId],
-        set: {
-          type: sql`excluded.type`,
-          displayName: sql`excluded.display_name`,
-          category: sql`excluded.category`,
-          start: sql`excluded.start`,
-          timeZone: sql`case when ${hasSameStart} then ${workouts.timeZone} else excluded.time_zone end`,
-          localDate: sql`case when ${hasSameStart} then ${workouts.localDate} else excluded.local_date end`,
-          durationMin: sql`excluded.duration_min`,
-          kcal: sql`excluded.kcal`,
-        },
-      });
+    await this.database.client.execute(sql`
+      insert into ${workouts} (
+        user_id, external_id, source_app, source_icon, type, display_name, category,
+        start, time_zone, local_date, duration_min, kcal
+      )
+      select * from json_to_recordset(${JSON.stringify(rows)}) as batch(
+        "userId" uuid, "externalId" text, "sourceApp" text, "sourceIcon" text,
+        type text, "displayName" text, category text,
+        start timestamptz, "timeZone" text, "localDate" date, "durationMin" float8, kcal float8
+      )
+      on conflict (user_id, external_id) do update set
+        type = excluded.type,
+        display_name = excluded.display_name,
+        category = excluded.category,
+        start = excluded.start,
+        time_zone = case when ${hasSameStart} then workouts.time_zone else excluded.time_zone end,
+        local_date = case when ${hasSameStart} then workouts.local_date else excluded.local_date end,
+        duration_min = excluded.duration_min,
+        kcal = excluded.kcal`);
   }
 
   async deleteWorkouts(userId: string, externalIds: string[]): Promise<void> {

@@ -40,21 +40,25 @@ export class HealthSyncRepository {
     return new Map(rows.map((row) => [row.externalId, row]));
   }
 
+  /** Sends rows as one JSON parameter, which is much cheaper to build than VALUES. */
   async upsertWeighIns(rows: NewWeighInRow[]): Promise<void> {
-    await this.database.client
-      .insert(weighIns)
-      .values(rows)
-      .onConflictDoUpdate({
-        target: [weighIns.userId, weighIns.externalId],
-        set: {
-          weightKg: sql`excluded.weight_kg`,
-          takenAt: sql`excluded.taken_at`,
-          timeZone: sql`excluded.time_zone`,
-          localDate: sql`excluded.local_date`,
-          status: sql`excluded.status`,
-        },
-        setWhere: isSyncable,
-      });
+    await this.database.client.execute(sql`
+      insert into ${weighIns} (
+        user_id, external_id, source, source_app, status,
+        weight_kg, taken_at, time_zone, local_date
+      )
+      select * from json_to_recordset(${JSON.stringify(rows)}) as batch(
+        "userId" uuid, "externalId" text, source weigh_in_source, "sourceApp" text,
+        status weigh_in_status,
+        "weightKg" numeric, "takenAt" timestamptz, "timeZone" text, "localDate" date
+      )
+      on conflict (user_id, external_id) do update set
+        weight_kg = excluded.weight_kg,
+        taken_at = excluded.taken_at,
+        time_zone = excluded.time_zone,
+        local_date = excluded.local_date,
+        status = excluded.status
+      where ${isSyncable}`);
   }
 
   /** Returns the deleted row count. Leaves no tombstone, since the platform may reuse an id. */
