@@ -1,0 +1,77 @@
+import { Separator } from 'heroui-native/separator';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { FitnessWeek } from '@/api/generated/client.schemas';
+import { Quantity } from '@/components/Quantity';
+import { Statistic } from '@/components/Statistic';
+import { Text } from '@/components/Text';
+import { useToday } from '@/hooks/useToday';
+import type { LocalDate } from '@/lib/dates';
+import { formatRelativeDate } from '@/lib/formatDate';
+import { formatInteger } from '@/lib/formatNumber';
+import { SourceBadge } from './SourceBadge';
+import { StepChart } from './StepChart';
+
+function formatStepCount(count: number | null): string {
+  return count === null ? '–' : formatInteger(count);
+}
+
+export function WeekSummary({ week }: { week: FitnessWeek }): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [selectedDate, setSelectedDate] = useState<LocalDate>();
+  const { steps, stepSource, averageStepCount } = week;
+  const selectedDay = steps.find(({ date }) => date === selectedDate) ?? steps.at(-1);
+  if (!selectedDay) return null;
+
+  return (
+    <>
+      <View>
+        <Quantity
+          variant="display"
+          value={formatStepCount(selectedDay.count)}
+          unit={t('fitness.units.steps')}
+        />
+        <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+          <Text variant="caption" tone="muted">
+            {formatRelativeDate(selectedDay.date, today)}
+          </Text>
+          {stepSource && (
+            <View className="flex-row items-center gap-1.5">
+              <SourceBadge {...stepSource} size={18} />
+              <Text variant="caption" tone="muted">
+                {stepSource.sourceApp}
+              </Text>
+            </View>
+          )}
+        </View>
+      </View>
+      <StepChart
+        days={steps}
+        averageCount={averageStepCount}
+        selectedDate={selectedDay.date}
+        onSelect={setSelectedDate}
+      />
+      <Separator />
+      <View className="flex-row flex-wrap justify-between gap-3">
+        <Statistic
+          className="grow"
+          label={t('fitness.week.averageSteps')}
+          value={formatStepCount(averageStepCount)}
+        />
+        <Statistic
+          className="grow"
+          label={t('fitness.week.workouts', { count: week.workoutCount })}
+          value={formatInteger(week.workoutCount)}
+        />
+        <Statistic
+          className="grow"
+          label={t('fitness.week.workoutTime')}
+          value={formatInteger(week.workoutDurationMin)}
+          unit={t('fitness.units.minutes')}
+        />
+      </View>
+    </>
+  );
+}
