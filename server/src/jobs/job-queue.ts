@@ -3,6 +3,9 @@ import { sql } from 'drizzle-orm';
 import { fromDrizzle, PgBoss, type Queue, type SendOptions } from 'pg-boss';
 import { Database } from '../database/database.js';
 
+/** Without burstWhenBatchFull, a worker handles one job per polling interval, whatever the backlog. */
+const WORK_OPTIONS = { burstWhenBatchFull: true, pollingIntervalSeconds: 1 };
+
 /** Background jobs in PostgreSQL. Features register workers in onApplicationBootstrap. */
 @Injectable()
 export class JobQueue implements OnModuleInit, OnModuleDestroy {
@@ -32,7 +35,7 @@ export class JobQueue implements OnModuleInit, OnModuleDestroy {
     queueOptions: Omit<Queue, 'name'> = {},
   ): Promise<void> {
     await this.boss.createQueue(queueName, queueOptions);
-    await this.boss.work<Payload>(queueName, async (jobs) => {
+    await this.boss.work<Payload>(queueName, WORK_OPTIONS, async (jobs) => {
       try {
         for (const job of jobs) await handleJob(job.data);
       } catch (error) {
