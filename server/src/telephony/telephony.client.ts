@@ -3,13 +3,18 @@ import { z } from 'zod';
 import { CONFIG, type Config } from '../config/config.js';
 
 const REQUEST_TIMEOUT_MS = 8000;
+const CHECK_IN_VALIDITY_SECONDS = 3600;
+
+/** The provider's error code for a recipient who has opted out. */
+export const OPTED_OUT_ERROR_CODE = 21_610;
+export const WEBHOOK_PREFIX = 'webhooks/telephony';
 
 const providerErrorSchema = z.object({ code: z.number() });
 
 export class TelephonyError extends Error {
-  /** code is the provider's error code, such as 21610 for an opted-out number. */
+  /** code is the provider's error code, such as OPTED_OUT_ERROR_CODE. */
   constructor(
-    status: number,
+    readonly status: number,
     readonly code: number | undefined,
   ) {
     super(`Telephony request failed with status ${status} and code ${code}`);
@@ -25,6 +30,10 @@ export class TelephonyClient {
     return this.config.TELEPHONY_BASE_URL !== undefined;
   }
 
+  get checkInSender(): string {
+    return this.config.TELEPHONY_CHECK_IN_SENDER ?? '';
+  }
+
   /** Codes have their own sender, so that opting out of check-ins does not block sign-in. */
   async sendCodeMessage(to: string, text: string, validitySeconds: number): Promise<void> {
     await this.createResource('Messages', {
@@ -33,6 +42,30 @@ export class TelephonyClient {
       Body: text,
       ValidityPeriod: String(validitySeconds),
     });
+  }
+
+  async sendCheckInMessage(to: string, text: string): Promise<void> {
+    await this.createResource('Messages', {
+      To: to,
+      From: this.checkInSender,
+      Body: text,
+      ValidityPeriod: String(CHECK_IN_VALIDITY_SECONDS),
+      StatusCallback: this.buildWebhookUrl('message-status'),
+    });
+  }
+
+  /** Once the call is answered, the provider requests its TwiML from webhookPath. */
+  async startCall(to: string, webhookPath: string): Promise<void> {
+    await this.createResource('Calls', {
+      To: to,
+      From: this.checkInSender,
+      Url: this.buildWebhookUrl(webhookPath),
+      MachineDetection: 'Enable',
+    });
+  }
+
+  buildWebhookUrl(webhookPath: string): string {
+    return `${this.config.PUBLIC_URL}/${WEBHOOK_PREFIX}/${webhookPath}`;
   }
 
   private async createResource(
