@@ -41,6 +41,7 @@ export async function startDevServer({
     apiUrl: `http://127.0.0.1:${apiPort}`,
     clock: new AdjustableClock(),
     messageLog: new MessageLog(),
+    getApp: (): NestFastifyApplication => app,
   };
   const standIns = await startStandIns(consolePort, context);
   const config = loadConfig({

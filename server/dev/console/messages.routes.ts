@@ -1,23 +1,16 @@
-import escapeHtml from 'escape-html';
 import type { FastifyInstance } from 'fastify';
-import type { Message } from '../stand-ins/message-log.js';
+import { CheckInDispatcher } from '../../src/check-ins/sending/check-in-dispatcher.js';
 import type { StandInContext } from '../stand-ins/stand-in-context.js';
-
-function renderPage(messages: Message[]): string {
-  const items = messages.map(
-    ({ channel, to, text }) => `<li>${channel} to ${escapeHtml(to)}: ${escapeHtml(text)}</li>`,
-  );
-  return `<!doctype html><meta charset="utf-8"><title>Trendward dev console</title><h1>Messages</h1><ul>${items.join('')}</ul>`;
-}
 
 export async function registerMessageRoutes(
   server: FastifyInstance,
-  { messageLog }: StandInContext,
+  context: StandInContext,
 ): Promise<void> {
   server.get<{ Querystring: { to?: string } }>('/messages', ({ query }) =>
-    messageLog.listMessages(query.to),
+    // An unescaped plus sign in a query arrives as a space.
+    context.messageLog.listMessages(query.to?.replaceAll(' ', '+')),
   );
-  server.get('/', (_request, reply) =>
-    reply.type('text/html').send(renderPage(messageLog.listMessages())),
+  server.post('/check-ins/send-due', () =>
+    context.getApp().get(CheckInDispatcher).sendDueCheckIns(),
   );
 }

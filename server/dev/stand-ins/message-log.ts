@@ -1,5 +1,7 @@
 export interface Message {
   channel: 'email' | 'sms' | 'call';
+  /** Set only for what a member sent or said. */
+  from?: string;
   to: string;
   text: string;
 }

@@ -1,3 +1,4 @@
+import type { INestApplicationContext } from '@nestjs/common';
 import type { AdjustableClock } from '../adjustable-clock.js';
 import type { MessageLog } from './message-log.js';
 
@@ -7,4 +8,6 @@ export interface StandInContext {
   clock: AdjustableClock;
   /** The API's origin, to which webhooks are sent. */
   apiUrl: string;
+  /** The application starts after the stand-ins, so only route handlers can call this. */
+  getApp: () => INestApplicationContext;
 }
