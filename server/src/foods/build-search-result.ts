@@ -1,10 +1,10 @@
 import type { Food } from './catalog/food.js';
 import type { FoodSearchResult } from './foods.dto.js';
 import { buildFoodItem, isWithinItemLimits } from './parser/food-items.js';
-import { toServing } from './parser/resolve-serving.js';
+import { toGramServing, toServing } from './parser/resolve-serving.js';
 
 const MAX_OTHER_PORTION_COUNT = 8;
-const REFERENCE_SERVING = { portion: 'g', quantity: 100, grams: 100 };
+const REFERENCE_SERVING = toGramServing(100);
 
 export function buildSearchResult(food: Food): FoodSearchResult {
   const otherServings = food.portions

@@ -3,8 +3,8 @@ import { z } from 'zod';
 import { readDataDirectory } from '../data-files.js';
 import type { Food, Nutrients, Portion } from './food.js';
 
-/** Above every SR28 food, and below the foods that FNDDS reports most often. */
-const EVERYDAY_POPULARITY = 0.8;
+/** Above every SR28 food, and level with the foods that FNDDS reports most often. */
+const EVERYDAY_POPULARITY = 0.95;
 
 const rowSchema = z.object({
   name: z.string().min(1),

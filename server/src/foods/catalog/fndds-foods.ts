@@ -1,4 +1,7 @@
 import type { FnddsRecord } from '../foods.table.js';
+import { isEnglishWord } from '../text/english-words.js';
+import { isModifier } from '../text/term-classes.js';
+import { extractTerms } from '../text/tokenize.js';
 import { DEFAULT_PORTION, type Food } from './food.js';
 import { formatFoodName, simplifyDescription } from './usda-descriptions.js';
 
@@ -10,9 +13,11 @@ function computePopularity(reportCount: number): number {
   return MIN_POPULARITY + (1 - MIN_POPULARITY) * share;
 }
 
-/** FNDDS capitalizes the brand names among its additional descriptions. */
-function listBrandNames(additionalDescription: string): string[] {
-  return additionalDescription.split(/;\s*/).filter((text) => /^[A-Z][a-z]/.test(text));
+/** FNDDS capitalizes brand names. "Coffee Rich" is not distinctive: its only term is "coffee". */
+function isDistinctiveBrand(text: string): boolean {
+  if (!/^[A-Z][a-z]/.test(text)) return false;
+  const terms = extractTerms(text).filter((term) => !isModifier(term));
+  return terms.length > 1 || !terms.every(isEnglishWord);
 }
 
 export function convertFnddsRecord(record: FnddsRecord): Food {
@@ -22,7 +27,10 @@ export function convertFnddsRecord(record: FnddsRecord): Food {
     id: `fndds:${record.foodCode}`,
     source: 'fndds',
     name: formatFoodName(description),
-    aliases: [description, ...listBrandNames(record.additionalDescription)],
+    aliases: [
+      description,
+      ...record.additionalDescription.split(/;\s*/).filter(isDistinctiveBrand),
+    ],
     keywords: `${record.description};${record.additionalDescription}`.replace(
       /NS as to[^,;]*/g,
       '',

@@ -12,6 +12,12 @@ import { groupByHeadTerm, type IndexedName, indexNames } from './name-index.js';
 import { buildQuery, type FoodMatch, scoreName } from './score-name.js';
 import { readSr28Foods } from './sr28-foods.js';
 
+interface MatchOptions {
+  /** Terms that improve the rank of a name but that it need not have. */
+  detailTerms?: string[];
+  requiredTerms?: string[];
+}
+
 /** The everyday foods, SR28 and any FNDDS records, indexed in memory. */
 export class FoodCatalog {
   private readonly names: IndexedName[];
@@ -50,12 +56,16 @@ export class FoodCatalog {
     return this.namesByHeadTerm.has(term) || !isEnglishWord(term);
   }
 
-  /** Returns the acceptable matches for terms, best first. detailTerms only affect the order. */
-  findMatches(terms: string[], detailTerms: string[] = []): FoodMatch[] {
+  /** Returns the acceptable matches for terms, best first. */
+  findMatches(
+    terms: string[],
+    { detailTerms = [], requiredTerms = [] }: MatchOptions = {},
+  ): FoodMatch[] {
     const query = buildQuery(terms, detailTerms, (term) => this.isFoodTerm(term));
     const matches: FoodMatch[] = [];
     for (const term of query.weightsByTerm.keys()) {
       for (const name of this.namesByHeadTerm.get(term) ?? []) {
+        if (!requiredTerms.every((required) => name.terms.includes(required))) continue;
         const match = scoreName(name, query);
         if (match) matches.push(match);
       }

@@ -68,7 +68,10 @@ function findHeadTerms(tokens: Token[]): string[] {
   if (!headTerm) return [];
 
   const findNextHeadTerms = (): string[] => findHeadTerms(tokens.slice(endIndex + 1));
-  if (isAlternative(tokens[endIndex])) return [headTerm, ...findNextHeadTerms()];
+  const connector = tokens[endIndex]?.value;
+  if (connector === 'alternative' || connector === 'conjunction') {
+    return [headTerm, ...findNextHeadTerms()];
+  }
   if (!GENERIC_HEADS.has(headTerm)) return [headTerm];
   return [headTerm, ...findNextHeadTerms().filter((term) => !isEnglishWord(term))];
 }

@@ -22,19 +22,23 @@ function rescaleItem(
   { amount, item }: ParsedFood,
 ): FoodItem | undefined {
   const isSameUnit = countsSameUnit(amount, correctedAmount);
+  const quantityRatio = item.quantity / corrected.quantity;
+  // With no amount in either phrase, the corrected portion is the member's usual one.
   if (isSameUnit && !amount.count && !correctedAmount.count) return corrected;
-  if (item.portion === corrected.portion)
-    return scaleItem(corrected, item.quantity / corrected.quantity);
-  if (isSameUnit && correctedAmount.count)
+  if (item.portion === corrected.portion) return scaleItem(corrected, quantityRatio);
+  if (isSameUnit && correctedAmount.count) {
     return scaleItem(corrected, (amount.count ?? 1) / correctedAmount.count);
-  if (isSameUnit && !UNITS.get(corrected.portion)?.isExact && item.grams === null) {
-    return scaleItem(corrected, item.quantity / corrected.quantity);
   }
   if (item.grams && corrected.grams) {
     const scaled = scaleItem(corrected, item.grams / corrected.grams);
     return { ...scaled, portion: item.portion, quantity: item.quantity };
   }
-  return isSameUnit ? scaleItem(corrected, item.quantity) : undefined;
+  if (!isSameUnit) return undefined;
+  // A count refers to the corrected portion, or to the whole item if that is in g or ml.
+  return scaleItem(
+    corrected,
+    UNITS.get(corrected.portion)?.isExact ? item.quantity : quantityRatio,
+  );
 }
 
 /** Replaces the catalog's item with the member's correction, at the amount that they now wrote. */

@@ -15,14 +15,11 @@ export interface Mention extends Segment {
 /** "on a bun" can continue a dish; "and a bun" and "with 2 eggs" are further foods. */
 function canContinueDish(dish: Segment, { connector, tokens }: Segment): boolean {
   if (connector === 'boundary') return false;
-  const startsWithTerm = tokens[0]?.type === 'term';
-  // The amount in "mac and cheese 200 g" belongs to the whole dish.
-  const leadingTokens = tokens.slice(
-    0,
-    tokens.findLastIndex(({ type }) => type === 'term'),
-  );
-  if (hasExplicitAmount(hasExplicitAmount(dish.tokens) ? tokens : leadingTokens)) return false;
-  return startsWithTerm || !isListConnector(connector);
+  if (isListConnector(connector) && tokens[0]?.type !== 'term') return false;
+  if (hasExplicitAmount(dish.tokens)) return !hasExplicitAmount(tokens);
+  // A trailing amount, as in "mac and cheese 200 g", belongs to the whole dish.
+  const lastTermIndex = tokens.findLastIndex(({ type }) => type === 'term');
+  return !hasExplicitAmount(tokens.slice(0, lastTermIndex));
 }
 
 function findLongestDish(

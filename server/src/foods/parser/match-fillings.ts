@@ -28,11 +28,11 @@ export function matchFillings(segments: Segment[], catalog: FoodCatalog): FoodMa
 
   if (last.connector === 'conjunction' || last.connector === 'alternative') {
     const isDish = FILLED_DISHES.has(headTerm) && isFilling(lastFoodTerms[0]);
-    return isDish ? catalog.findMatches(lastTerms, listTerms(tokens)) : [];
+    return isDish ? catalog.findMatches(lastTerms, { detailTerms: listTerms(tokens) }) : [];
   }
   if (last.connector !== 'base' || !SANDWICH_BREADS.has(headTerm) || readAmount(tokens).unit)
     return [];
   return catalog
-    .findMatches([...listTerms(tokens), SANDWICH_TERM], lastTerms)
+    .findMatches([...listTerms(tokens), SANDWICH_TERM], { detailTerms: lastTerms })
     .filter(({ name }) => name.terms.includes(SANDWICH_TERM) && name.terms.includes(firstFilling));
 }

@@ -2,6 +2,7 @@ import type { FoodCatalog } from '../catalog/food-catalog.js';
 import type { FoodItem } from '../foods.dto.js';
 import { buildFoodItem } from './food-items.js';
 import { parseMealText } from './parse-meal-text.js';
+import { toGramServing } from './resolve-serving.js';
 
 const MIN_RECALL = 0.68;
 const MIN_PRECISION = 0.65;
@@ -17,7 +18,7 @@ export function matchFood(
   if (food.match.recall < MIN_RECALL || food.match.precision < MIN_PRECISION) return undefined;
   if (!grams) return food.item;
   return {
-    ...buildFoodItem(food.match.name.food, { portion: 'g', quantity: grams, grams }),
+    ...buildFoodItem(food.match.name.food, toGramServing(grams)),
     name: food.item.name,
   };
 }

@@ -8,11 +8,14 @@ import {
   selectNamedPortion,
   selectPiecePortion,
   selectUnitPortion,
+  startsWithUnit,
 } from './select-portion.js';
 
 const DENSITY_UNITS = ['cup', 'fl oz', 'tbsp', 'tsp'];
 const MENU_UNITS = ['serving', 'cup'];
 const MIN_MENU_PORTION_GRAMS = 60;
+const MIN_UNITLESS_GRAMS = 30;
+const MAX_COUNTED_GRAMS = 1500;
 const WATER_GRAMS_PER_ML = 1;
 const UNCOUNTED_PLURAL_QUANTITY = 2;
 
@@ -32,12 +35,17 @@ export function toServing({ label, grams }: Portion, quantity: number): Serving 
   return { portion: label, quantity, grams: grams * quantity };
 }
 
+export function toGramServing(grams: number): Serving {
+  return { portion: 'g', quantity: grams, grams };
+}
+
 function computeDensity(foods: Food[], hints: PortionHints): number {
   for (const food of foods) {
     for (const unit of DENSITY_UNITS) {
       const portion = selectUnitPortion(food, unit, hints);
-      if (portion?.label.startsWith(unit))
-        return portion.grams / (UNITS.get(unit)?.milliliters ?? 1);
+      const milliliters = UNITS.get(unit)?.milliliters;
+      if (portion && milliliters && startsWithUnit(portion, unit))
+        return portion.grams / milliliters;
     }
   }
   return WATER_GRAMS_PER_ML;
@@ -105,8 +113,12 @@ export function resolveServing(food: Food, similarFoods: Food[], request: Servin
     const portion = unit
       ? findUnitPortion(food, similarFoods, unit, hints)
       : selectPiecePortion(food, hints);
-    if (portion) return toServing(applySize(portion, size), count ?? 1);
-    return toServing(applySize(food.usualPortion, size), (count ?? 1) * food.usualQuantity);
+    const quantity = (count ?? 1) * (portion ? 1 : food.usualQuantity);
+    const serving = toServing(applySize(portion ?? food.usualPortion, size), quantity);
+    // "rice 150" is 150 g, not 150 cups.
+    const isWeight =
+      !unit && count && count >= MIN_UNITLESS_GRAMS && serving.grams > MAX_COUNTED_GRAMS;
+    return isWeight ? toGramServing(count) : serving;
   }
 
   // "broccoli florets" is a usual portion, not one floret.

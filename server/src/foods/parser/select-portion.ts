@@ -42,6 +42,10 @@ export function hasLabelTerm({ label }: Portion, terms: (string | undefined)[]):
   return extractTerms(label).some((term) => terms.includes(term));
 }
 
+export function startsWithUnit({ label }: Portion, unit: string): boolean {
+  return extractTerms(label)[0] === unit;
+}
+
 export function selectUnitPortion(
   food: Food,
   unit: string,
@@ -50,11 +54,9 @@ export function selectUnitPortion(
   for (const name of [unit, ...(UNITS.get(unit)?.substitutes ?? [])]) {
     const portions = food.portions.filter((portion) => hasLabelTerm(portion, [name]));
     // A measuring cup is "cup" or "cup, diced", not "medium ice cream cup".
-    const measures = portions.filter(
-      ({ label }) => BULK_UNITS.includes(name) && extractTerms(label)[0] === name,
-    );
-    if (portions.length > 0)
-      return selectBestPortion(measures.length > 0 ? measures : portions, hints);
+    const measures = portions.filter((portion) => startsWithUnit(portion, name));
+    const isMeasure = BULK_UNITS.includes(name) && measures.length > 0;
+    if (portions.length > 0) return selectBestPortion(isMeasure ? measures : portions, hints);
   }
   return undefined;
 }

@@ -40,7 +40,8 @@ export class SpellingCorrector {
       text.length + Number(word.isPlural) >= MIN_LENGTH_FOR_ONE_EDIT &&
       text.length <= MAX_CORRECTED_LENGTH &&
       !/\d/.test(text);
-    if (!isCorrectable || this.isValidWord(text)) return [word];
+    const isEnglishPlural = word.isPlural && isEnglishWord(`${text}s`);
+    if (!isCorrectable || isEnglishPlural || this.isValidWord(text)) return [word];
     const texts = this.splitCompound(text) ?? [this.findNearestTarget(text) ?? text];
     return texts.map((correctedText) => ({ ...word, text: correctedText }));
   }

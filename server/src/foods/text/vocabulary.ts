@@ -69,6 +69,7 @@ export const WORDS = readVocabularyFile(
     sandwichBreads: phrasesSchema,
     placeholders: phrasesSchema,
     flavors: phrasesSchema,
+    cuisines: phrasesSchema,
     seasonings: phrasesSchema,
     hotDrinks: phrasesSchema,
   }),
