@@ -1,0 +1,67 @@
+import { expect, it } from 'vitest';
+import { resolveServing } from './resolve-serving.js';
+
+function buildFood(name, gramsByLabel, usualQuantity = 1) {
+  const portions = Object.entries(gramsByLabel).map(([label, grams]) => ({ label, grams }));
+  return { name, portions, usualPortion: portions[0], usualQuantity };
+}
+
+function resolveAmount(food, amount, { isPlural = false, terms = [], similarFoods = [] } = {}) {
+  return resolveServing(food, similarFoods, { amount, terms, isPlural });
+}
+
+const almonds = buildFood('Almonds', { oz: 28, almond: 1.5, cup: 144 });
+const egg = buildFood('Egg', { large: 50, small: 38 });
+const pizza = buildFood('Pizza', { slice: 100, 'whole pizza': 700 }, 2);
+
+it('uses the usual portion when there is no amount', () => {
+  expect(resolveAmount(pizza, {}, { terms: ['pizza'] })).toEqual({
+    quantity: 2,
+    portion: 'slice',
+    grams: 200,
+  });
+});
+
+it('counts pieces when the usual portion is a bulk measure', () => {
+  expect(resolveAmount(almonds, { count: 12 })).toEqual({
+    quantity: 12,
+    portion: 'almond',
+    grams: 18,
+  });
+});
+
+it('counts the portion that the text names', () => {
+  expect(resolveAmount(pizza, { count: 0.5 }, { terms: ['pizza'] }).grams).toBe(350);
+});
+
+it('reads an uncounted plural as two pieces', () => {
+  expect(resolveAmount(egg, {}, { isPlural: true }).quantity).toBe(2);
+});
+
+it('uses the listed weight of a size', () => {
+  expect(resolveAmount(egg, { count: 1, size: 'small' }).grams).toBe(38);
+});
+
+it('scales a portion that has no weight for the size', () => {
+  expect(resolveAmount(pizza, { count: 1, unit: 'slice', size: 'small' })).toEqual({
+    quantity: 1,
+    portion: 'small slice',
+    grams: 70,
+  });
+});
+
+it('converts a volume through the density of the food', () => {
+  expect(resolveAmount(almonds, { count: 2, unit: 'tbsp' }).grams).toBe(18);
+});
+
+it('takes a missing unit from a similar food', () => {
+  const similarFoods = [buildFood('Roasted almonds', { pack: 43 })];
+
+  expect(resolveAmount(almonds, { unit: 'pack' }, { similarFoods }).grams).toBe(43);
+});
+
+it('prefers an exact measure to a count', () => {
+  const amount = { count: 2, measure: { quantity: 90, unit: 'g' } };
+
+  expect(resolveAmount(egg, amount)).toEqual({ quantity: 90, portion: 'g', grams: 90 });
+});
