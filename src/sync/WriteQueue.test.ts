@@ -54,6 +54,20 @@ describe('replay', () => {
     expect(getSentWeights()).toEqual([80]);
   });
 
+  it('moves past a write that causes ten internal errors', async () => {
+    const errors = Array.from({ length: 10 }, () =>
+      buildHttpError(500, { code: 'internal_error' }),
+    );
+    const { logWeight, getSentWeights, getStatuses } = startTestQueue({ errors });
+    logWeight(80);
+    logWeight(81);
+
+    await advanceTime(600_000);
+
+    expect(getSentWeights()).toEqual([81]);
+    expect(getStatuses()).toEqual(['failed']);
+  });
+
   it('sends nothing after it is stopped', async () => {
     const { queue, logWeight, getSentWeights } = startTestQueue({ errors: [buildNetworkError()] });
     logWeight(80);
@@ -129,6 +143,20 @@ describe('a refused write', () => {
     expect(environment.sentWrites).toMatchObject([
       { operation: 'create', record: { id: weighIn.id, weightKg: 81 } },
     ]);
+  });
+
+  it('still confirms its draft after an edit', async () => {
+    const { queue, actions, environment } = startTestQueue();
+    actions.createMeal({ eatenAt: NOW, method: 'chat', status: 'draft', items: [OATMEAL] });
+    await advanceTime();
+    environment.errors.push(REFUSAL);
+    actions.updateMeal(environment.sentWrites[0].record, { status: 'saved' });
+    await advanceTime();
+
+    actions.updateMeal(queue.getEntries()[0].write.record, { eatenAt: NOW });
+    await advanceTime();
+
+    expect(environment.sentWrites[1].changes).toEqual({ status: 'saved', eatenAt: NOW });
   });
 
   it('is discarded together with the writes that it blocks', async () => {

@@ -1,3 +1,4 @@
+import { getErrorCode } from '@/api/errors';
 import type { PhotoStorage } from '@/services/photoStorage/photoStorage.types';
 import type { KeyValueStore } from '@/services/storage/storage.types';
 import { getFailureCode } from './getFailureCode';
@@ -7,6 +8,8 @@ import type { QueueEntry, SendWrite, Write } from './writeQueue.types';
 
 const INITIAL_BACKOFF_MS = 1_000;
 const MAX_BACKOFF_MS = 60_000;
+/** After this many, a write fails, so that it cannot block the queue for ever. */
+const MAX_INTERNAL_ERROR_COUNT = 10;
 
 interface WriteQueueDependencies {
   store: KeyValueStore;
@@ -26,6 +29,7 @@ export class WriteQueue {
   private abortController: AbortController | null = null;
   private isFlushing = false;
   private backoffMs = INITIAL_BACKOFF_MS;
+  private internalErrorCount = 0;
   private retryTimer?: ReturnType<typeof setTimeout>;
 
   constructor(private readonly dependencies: WriteQueueDependencies) {
@@ -103,11 +107,16 @@ export class WriteQueue {
       this.updateEntry(id, { status: 'acknowledged', write: storedWrite });
       if (write.operation === 'delete') this.discardWrites(write.record.id);
     } catch (error) {
-      const failureCode = getFailureCode(error);
+      if (getErrorCode(error) === 'internal_error') this.internalErrorCount++;
+      const failureCode =
+        this.internalErrorCount < MAX_INTERNAL_ERROR_COUNT
+          ? getFailureCode(error)
+          : 'internal_error';
       if (signal.aborted || failureCode === null) return false;
       this.updateEntry(id, { status: 'failed', failureCode });
     }
     this.backoffMs = INITIAL_BACKOFF_MS;
+    this.internalErrorCount = 0;
     return true;
   }
 

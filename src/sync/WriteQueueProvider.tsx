@@ -10,7 +10,7 @@ import { useServices } from '@/contexts/ServicesContext';
 import type { KeyValueStore } from '@/services/storage/storage.types';
 import { createWriteSender } from './createWriteSender';
 import { refreshQueries } from './refreshQueries';
-import { timelineQueryOptions } from './timelineQuery';
+import { timelineQueryOptions, trimTimelinePages } from './timelineQuery';
 import { WriteQueue } from './WriteQueue';
 import { WriteQueueContext } from './WriteQueueContext';
 
@@ -36,6 +36,7 @@ export function WriteQueueProvider({ store, children }: WriteQueueProviderProps)
     [store, photoStorage, queryClient],
   );
 
+  useEffect(() => trimTimelinePages(queryClient), [queryClient]);
   // Keeps Timeline cached and current even if its tab is never opened, for the next offline start.
   useInfiniteQuery({ ...timelineQueryOptions, notifyOnChangeProps: [] });
 

@@ -47,13 +47,13 @@ async function estimateItems(draft: Meal, signal: AbortSignal): Promise<MealItem
 }
 
 async function sendMeal(write: MealWrite, signal: AbortSignal): Promise<Meal> {
-  const { record } = write;
-  if (write.operation === 'update') return updateMeal(record.id, write.changes, { signal });
-
-  const { id, eatenAt, timeZone, method, status, text, photoUrl } = record;
-  const needsEstimate = status === 'draft' && record.items.length === 0;
-  const items = needsEstimate ? await estimateItems(record, signal) : record.items;
-  return createMeal({ id, eatenAt, timeZone, method, status, text, photoUrl, items }, { signal });
+  const { id, eatenAt, timeZone, method, status, text, photoUrl, items } = write.record;
+  const needsEstimate = status === 'draft' && items.length === 0;
+  const estimate = needsEstimate ? { items: await estimateItems(write.record, signal) } : {};
+  if (write.operation === 'update')
+    return updateMeal(id, { ...write.changes, ...estimate }, { signal });
+  const body = { id, eatenAt, timeZone, method, status, text, photoUrl, items, ...estimate };
+  return createMeal(body, { signal });
 }
 
 export function createWriteSender(photoStorage: PhotoStorage): SendWrite {

@@ -25,11 +25,14 @@ export function findNextEntry(entries: QueueEntry[]): QueueEntry | undefined {
 
 /** Returns one write with the effect of write followed by update, both to the same record. */
 export function mergeWrites(write: Write, update: Write): Write {
-  const isPhotoReplaced = 'photoUrl' in update.changes;
+  const newChanges = Object.fromEntries(
+    Object.entries(update.changes).filter(([, value]) => value !== undefined),
+  );
+  const isPhotoReplaced = 'photoUrl' in newChanges;
   return {
     ...update,
     operation: write.operation === 'create' ? 'create' : update.operation,
-    changes: { ...write.changes, ...update.changes },
+    changes: { ...write.changes, ...newChanges },
     photoId: update.photoId ?? (isPhotoReplaced ? undefined : write.photoId),
   } as Write;
 }

@@ -7,7 +7,7 @@ import { type MergedDay, mergeQueuedLogs } from './mergeQueuedLogs';
 
 /** Returns the loaded days with queued writes applied. */
 export function useTimelineDays(): { days: MergedDay[]; query: UseInfiniteQueryResult } {
-  const query = useInfiniteQuery(timelineQueryOptions);
+  const query = useInfiniteQuery({ ...timelineQueryOptions, refetchOnMount: false });
   const { entries } = usePendingWrites();
   const { today } = useHome();
   const pages = query.data?.pages;
