@@ -13,7 +13,7 @@ const bundlerHost = Constants.expoConfig?.hostUri?.split(':')[0];
 const nativeServices = createNativeServices(
   process.env.EXPO_PUBLIC_API_URL ?? `http://${bundlerHost}:3000`,
 );
-const billing = createFakeBilling(nativeServices.storage.openStore('fake-billing'));
+const billing = createFakeBilling();
 const services = { ...nativeServices, billing };
 
 function QueryDevTools(): null {
@@ -26,7 +26,7 @@ registerRootComponent(() => (
   <App services={services}>
     <QueryDevTools />
     <DevPanel>
-      <BillingControls billing={billing} />
+      <BillingControls />
     </DevPanel>
   </App>
 ));

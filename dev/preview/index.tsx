@@ -30,7 +30,7 @@ registerRootComponent(() => (
     <DevPanel>
       <NetworkControls />
       <ClockControls />
-      <BillingControls billing={services.billing} />
+      <BillingControls />
       <MealControls services={services} />
       <HealthControls services={services} />
       <LocationControls services={services} />

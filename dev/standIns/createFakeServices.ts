@@ -19,7 +19,6 @@ import { createFakeTokenStore } from './fakeTokenStore';
 
 /** Services, with the methods that script each stand-in. */
 export interface FakeServices extends Services {
-  billing: ReturnType<typeof createFakeBilling>;
   health: ReturnType<typeof createFakeHealth>;
   location: ReturnType<typeof createFakeLocation>;
   notifications: ReturnType<typeof createFakeNotifications>;
@@ -30,7 +29,7 @@ export function createFakeServices(apiUrl: string, storage: Storage): FakeServic
   const clock = createFakeClock();
   return {
     apiUrl,
-    billing: createFakeBilling(storage.openStore('fake-billing')),
+    billing: createFakeBilling(),
     camera: createFakeCamera(createFakePermission('camera')),
     clock,
     crashReporter: createFakeCrashReporter(),
