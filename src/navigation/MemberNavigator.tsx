@@ -10,6 +10,8 @@ import { RestaurantMenuScreen } from '@/screens/app/restaurants/RestaurantMenu.s
 import { SaveRestaurantSheet } from '@/screens/app/restaurants/SaveRestaurant.sheet';
 import { WeighInReviewSheet } from '@/screens/app/review/WeighInReview.sheet';
 import { SettingsNavigator } from '@/screens/app/settings/SettingsNavigator';
+import { DayDetailSheet } from '@/screens/app/timeline/DayDetail.sheet';
+import { LogDetailSheet } from '@/screens/app/timeline/LogDetail.sheet';
 import { LogWeightSheet } from '@/screens/app/weight/LogWeight.sheet';
 import { PermissionsScreen } from '@/screens/onboarding/permissions/Permissions.screen';
 import { RootStack, SCREEN_OPTIONS, SHEET_OPTIONS } from './RootStack';
@@ -37,6 +39,8 @@ export function MemberNavigator({
       <RootStack.Group screenOptions={SHEET_OPTIONS}>
         <RootStack.Screen name="LogWeight" component={LogWeightSheet} />
         <RootStack.Screen name="LogMeal" component={LogMealSheet} />
+        <RootStack.Screen name="LogDetail" component={LogDetailSheet} />
+        <RootStack.Screen name="DayDetail" component={DayDetailSheet} />
         <RootStack.Screen name="SaveRestaurant" component={SaveRestaurantSheet} />
         <RootStack.Screen name="WeighInReview" component={WeighInReviewSheet} />
       </RootStack.Group>

@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { RequestCodeBody, WeighIn } from '@/api/generated/client.schemas';
 import type { LogMealParams } from '@/screens/app/meal/logMeal.types';
 import type { RestaurantMenuParams } from '@/screens/app/restaurants/restaurantMenu.types';
+import type { Log } from '@/sync/writeQueue.types';
 
 export type TabParamList = {
   Home: undefined;
@@ -27,8 +28,10 @@ export type RootStackParamList = {
   RestaurantMenu: RestaurantMenuParams;
   SaveRestaurant: undefined;
   Paywall: undefined;
-  LogWeight: { weighIn: Pick<WeighIn, 'id' | 'weightKg' | 'takenAt' | 'timeZone'> } | undefined;
+  LogWeight: { weighIn: WeighIn } | undefined;
   LogMeal: LogMealParams;
+  LogDetail: { log: Log };
+  DayDetail: { date: string };
   WeighInReview: undefined;
 };
 
