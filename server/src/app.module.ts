@@ -5,8 +5,10 @@ import { CapabilitiesModule } from './capabilities/capabilities.module.js';
 import { CheckInsModule } from './check-ins/check-ins.module.js';
 import { CoachModule } from './coach/coach.module.js';
 import { type AppDependencies, CoreModule } from './core.module.js';
+import { DaysModule } from './days/days.module.js';
 import { ExportModule } from './export/export.module.js';
 import { FoodsModule } from './foods/foods.module.js';
+import { ForecastModule } from './forecast/forecast.module.js';
 import { GoalsModule } from './goals/goals.module.js';
 import { HealthSyncModule } from './health-sync/health-sync.module.js';
 import { HomeModule } from './home/home.module.js';
@@ -28,8 +30,10 @@ import { WeighInsModule } from './weigh-ins/weigh-ins.module.js';
     CapabilitiesModule,
     CheckInsModule,
     CoachModule,
+    DaysModule,
     ExportModule,
     FoodsModule,
+    ForecastModule,
     GoalsModule,
     HealthSyncModule,
     HomeModule,

@@ -1,6 +1,5 @@
 import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
-import type { Config } from '../../src/config/config.js';
 import { Database } from '../../src/database/database.js';
 import { DEVELOPMENT_DATABASE_URL } from '../databases.js';
 import { prepareDatabase } from '../prepare-database.js';
@@ -12,7 +11,7 @@ import { seedWeightLog } from './seed-weight-log.js';
 const { weights } = parseArgs({ options: { weights: { type: 'string' } } }).values;
 
 await prepareDatabase();
-const database = new Database({ DATABASE_URL: DEVELOPMENT_DATABASE_URL } as Config);
+const database = new Database({ DATABASE_URL: DEVELOPMENT_DATABASE_URL, DATABASE_POOL_SIZE: 1 });
 try {
   if (weights === undefined) {
     await seedPersonas(database, new Date());
