@@ -29,7 +29,7 @@ export interface Expenditure {
   completeDayCount: number;
 }
 
-export interface LoggedIntake {
+interface LoggedIntake {
   /** The complete days among the last RECENT_WINDOW_DAYS. */
   recentDays: DailyIntake[];
   /** The mean of the complete days before those; null when there are too few. */

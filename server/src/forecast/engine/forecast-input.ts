@@ -6,7 +6,7 @@ export const WEIGHT_WINDOW_DAYS = 365;
 /** The engine needs intake from this many days before today. */
 export const INTAKE_WINDOW_DAYS = 35;
 
-export interface BodyProfile {
+interface BodyProfile {
   sex: 'f' | 'm' | 'other';
   birthDate: LocalDate;
   heightCm: number;

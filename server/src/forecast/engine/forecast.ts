@@ -26,7 +26,7 @@ const STAGES_BY_STATUS: Record<ForecastStatus, ForecastStage> = {
   out_of_range: 'maintaining',
 };
 
-export type GoalOutlook = Pick<ForecastFigures, 'goalDate' | 'successProbability' | 'status'>;
+type GoalOutlook = Pick<ForecastFigures, 'goalDate' | 'successProbability' | 'status'>;
 
 function getStatus(
   { goal }: ForecastInput,

@@ -11,7 +11,7 @@ export const TARGET_TOLERANCE = 0.1;
 
 /** Paces are shares of body weight a week. */
 const DEFAULT_PACES = { lose: -0.005, gain: 0.0025, maintain: 0 };
-const MAX_GAIN_PACE = 0.005;
+export const MAX_GAIN_PACE = 0.005;
 export const MAX_LOSS_PACE = -0.01;
 export const UNSAFE_LOSS_PACE = -0.015;
 

@@ -5,7 +5,7 @@ const MIN_WEIGH_IN_COUNT = 3;
 /** Two imaginary residuals of typical size keep a few aligned weigh-ins from looking exact. */
 const PRIOR_SUM_OF_SQUARES = 2 * 0.4 ** 2;
 
-export interface LineFit {
+interface LineFit {
   kgPerDay: number;
   /** The standard error of kgPerDay. */
   standardError: number;

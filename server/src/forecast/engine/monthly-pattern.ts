@@ -10,7 +10,7 @@ const MIN_PERSISTENCE = 0.3;
 const PRIOR_RESIDUAL_VARIANCE = 1;
 const PRIOR_RESIDUAL_COUNT = 3 * MONTH_DAYS;
 
-export interface MonthlyPattern {
+interface MonthlyPattern {
   /** The share of a month's trend change that the member repeats in the next month. */
   persistence: number;
   /** The variance in kg² of the part of a month's change that persistence does not explain. */

@@ -8,6 +8,8 @@ import type { TrendPoint } from './trend.js';
 /** A slope measured over this many days counts half. */
 const HALF_MATURITY_DAYS = 14;
 const MIN_DEVIATION_KG = 0.01;
+/** Fewer weigh-ins leave more scale noise in the deviation, so it is penalized less. */
+const WEIGH_IN_SHARE_EXPONENT = 0.2;
 const RECENT_SLOPE_Z_SCORE = 1.5;
 
 export interface Pace {
@@ -47,8 +49,9 @@ export function estimatePace(
     rootMeanSquare(smoothExponentially(residualsKg, deviationSmoothing)),
     MIN_DEVIATION_KG,
   );
-  const signalRatio =
-    (persistence * slopeKgPerDay * spanDays) / (deviationPenalty * deviationKg ** 2);
+  const weighInShare = points.filter((point) => point.weightKg !== null).length / points.length;
+  const penalty = deviationPenalty * Math.max(weighInShare, 1 / 7) ** WEIGH_IN_SHARE_EXPONENT;
+  const signalRatio = (persistence * slopeKgPerDay * spanDays) / (penalty * deviationKg ** 2);
   const consistency = signalRatio ** 2 / (1 + signalRatio ** 2);
   const maturity = spanDays ** 3 / (spanDays ** 3 + HALF_MATURITY_DAYS ** 3);
   const kgPerDay = limitToRecentSlope(slopeKgPerDay * consistency * maturity, points);

@@ -15,10 +15,10 @@ const TREND_LAG_DAYS = (1 - TREND_SMOOTHING) / TREND_SMOOTHING;
 const PACE_FADING_DAYS = 150;
 const EVENTUAL_PACE_SD_KG_PER_DAY = 0.015;
 /** Paths rescale the band's deviations: their pace fades, and the trend ignores short swings. */
-const RATE_SD_SCALE = 1.8;
+const RATE_SD_SCALE = 1.6;
 const DRIFT_SD_SCALE = 0.75;
 
-export interface PathOutcome {
+interface PathOutcome {
   /** The day of the projection on which the path's trend reached the target, if it did. */
   reachedDay: number | null;
   finalTrendKg: number;

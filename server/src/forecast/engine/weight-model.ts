@@ -16,7 +16,7 @@ const PRIOR_WEIGH_IN_COUNT = 5;
 const MIN_DRIFT_VARIANCE_PER_DAY = 0.011;
 /** The rate is at least as uncertain as the mean drift of this many days. */
 const RATE_AVERAGING_DAYS = 400;
-const RELATIVE_RATE_SD = 0.19;
+const RELATIVE_RATE_SD = 0.23;
 const UNKNOWN_RATE_SD_KG_PER_DAY = 0.04;
 
 /** Variances are in kg², and rateVariance in (kg a day)². */

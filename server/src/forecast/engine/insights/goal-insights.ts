@@ -2,7 +2,7 @@ import type { LocalDate } from '../../../time/local-date.js';
 import type { Insight } from '../../insights.dto.js';
 import { KCAL_PER_KG, toDailyKcal } from '../energy.js';
 import { getGoalDirection, getUpcomingTargetDate, isInMaintenanceRange } from '../goal-progress.js';
-import { capPace } from '../intake-target.js';
+import { MAX_GAIN_PACE, MAX_LOSS_PACE } from '../intake-target.js';
 import { roundKg } from '../numbers.js';
 import { findCrossingDate, type Projection, projectWeight } from '../projection.js';
 import { countDaysBetween } from '../trend.js';
@@ -35,7 +35,7 @@ function computeCatchUpKcal({ goal, projection }: InsightContext, targetDate: Lo
   const { changeKg, dayCount } = measureTrendChange(projection);
   const weeklyProgressKg =
     7 * Math.max(direction * projection.kgPerDay, (direction * changeKg) / dayCount);
-  const maxWeeklyProgressKg = Math.abs(capPace(direction * Infinity, projection.startKg));
+  const maxWeeklyProgressKg = (direction > 0 ? MAX_GAIN_PACE : -MAX_LOSS_PACE) * projection.startKg;
   const maxStepCount = Math.floor(
     toDailyKcal(maxWeeklyProgressKg - weeklyProgressKg) / ADJUSTMENT_STEP_KCAL,
   );
