@@ -1,17 +1,47 @@
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useHome } from '@/hooks/useHome';
 import { TabScreenLayout } from '@/layouts/Screen.layout';
+import { getGetHomeQueryKey } from '@/api/generated/client';
+import { InsightCard } from '../forecast/components/InsightCard';
 import { ReviewNotice } from '../review/ReviewNotice';
 import { SyncNotice } from '../timeline/SyncNotice';
+import { AdherenceCard } from './components/AdherenceCard';
+import { DraftMealNotice } from './components/DraftMealNotice';
+import { ForecastCard } from './components/ForecastCard';
+import { GoalDateNotice } from './components/GoalDateNotice';
+import { GoalReachedCard } from './components/GoalReachedCard';
+import { IntakeCard } from './components/IntakeCard';
 import { LogButtons } from './components/LogButtons';
+import { NoForecastCard } from './components/NoForecastCard';
+import { QuotaRow } from './components/QuotaRow';
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
+  const queryClient = useQueryClient();
+  const { goal, forecast, insight, adherence, draftMeals } = useHome();
+  const isInsightUrgent = insight?.tone === 'warning' || insight?.tone === 'caution';
+
   return (
-    <TabScreenLayout title={t('common.appName')}>
+    <TabScreenLayout
+      title={t('common.appName')}
+      onRefresh={() => queryClient.refetchQueries({ queryKey: getGetHomeQueryKey() })}
+    >
       <SyncNotice />
       <ReviewNotice />
+      {goal.status === 'reached' && <GoalReachedCard />}
+      {forecast ? <ForecastCard forecast={forecast} /> : <NoForecastCard />}
       <LogButtons />
+      <QuotaRow />
+      {draftMeals.map((meal) => (
+        <DraftMealNotice key={meal.id} meal={meal} />
+      ))}
+      {insight && isInsightUrgent && <InsightCard insight={insight} />}
+      <IntakeCard />
+      {insight && !isInsightUrgent && <InsightCard insight={insight} />}
+      <GoalDateNotice goal={goal} />
+      <AdherenceCard adherence={adherence} />
     </TabScreenLayout>
   );
 }
