@@ -8,18 +8,29 @@ import { ChartLabel } from './ChartLabel';
 import type { ChartScales } from './chartScales';
 import type { WeightChartData } from './weightChart.types';
 
+const LABEL_HEIGHT = 15;
+
 interface GoalLineProps {
   goal: NonNullable<WeightChartData['goal']>;
+  /** The weight at the chart's left edge. The label goes on the other side of the line. */
+  firstWeightKg: number;
   scales: ChartScales;
   unit: WeightUnit;
 }
 
-export function GoalLine({ goal, scales: { plot, getX, getY }, unit }: GoalLineProps): ReactNode {
+export function GoalLine({
+  goal,
+  firstWeightKg,
+  scales: { plot, getX, getY },
+  unit,
+}: GoalLineProps): ReactNode {
   const { t } = useTranslation();
   const [success, surface] = useThemeColor(['success', 'surface']);
   const weight = formatGoalWeight(goal.weightKg, unit);
   const goalY = getY(goal.weightKg);
   const rangeTopY = getY(goal.weightKg + (goal.toleranceKg ?? 0));
+  const isLabelBelow =
+    !goal.toleranceKg && firstWeightKg > goal.weightKg && goalY + LABEL_HEIGHT < plot.bottom;
 
   if (goalY > plot.bottom) {
     return (
@@ -55,7 +66,7 @@ export function GoalLine({ goal, scales: { plot, getX, getY }, unit }: GoalLineP
         strokeWidth={1.5}
         strokeDasharray="3 4"
       />
-      <ChartLabel tone="success" x={0} y={rangeTopY - 6}>
+      <ChartLabel tone="success" x={0} y={isLabelBelow ? goalY + LABEL_HEIGHT : rangeTopY - 6}>
         {t('forecast.chart.goal', { weight })}
       </ChartLabel>
       {goal.date !== null && getX(goal.date) <= plot.right && (

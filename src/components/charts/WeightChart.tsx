@@ -50,7 +50,14 @@ export function WeightChart({ data, unit, height, summary, onPress }: WeightChar
             <Svg width={width} height={height}>
               <ChartAxes scales={scales} today={data.today} />
               <WeightSeries data={data} scales={scales} />
-              {data.goal && <GoalLine goal={data.goal} scales={scales} unit={unit} />}
+              {data.goal && (
+                <GoalLine
+                  goal={data.goal}
+                  firstWeightKg={data.history[0]?.trendKg ?? 0}
+                  scales={scales}
+                  unit={unit}
+                />
+              )}
             </Svg>
           </HorizontalReveal>
           <ChartInspector data={data} scales={scales} unit={unit} onPress={onPress} />

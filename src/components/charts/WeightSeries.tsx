@@ -1,7 +1,17 @@
 import { area, curveMonotoneX, line } from 'd3-shape';
 import { useThemeColor } from 'heroui-native/hooks';
 import { type ReactNode, useId } from 'react';
-import { Circle, ClipPath, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-native-svg';
+import {
+  Circle,
+  ClipPath,
+  Defs,
+  G,
+  LinearGradient,
+  Mask,
+  Path,
+  Rect,
+  Stop,
+} from 'react-native-svg';
 import { countDaysBetween } from '@/lib/dates';
 import type { ChartScales } from './chartScales';
 import type {
@@ -42,7 +52,7 @@ export function WeightSeries({
   const drawLine = line<LinePoint>(
     (point) => getX(point.date),
     (point) => getY(point.kg),
-  ).curve(curveMonotoneX);
+  );
   const drawBand = area<ProjectionPoint>(
     (point) => getX(point.date),
     (point) => getY(point.lowKg),
@@ -62,12 +72,25 @@ export function WeightSeries({
           <Stop offset="0" stopColor={accent} stopOpacity={0.3} />
           <Stop offset="1" stopColor={accent} stopOpacity={0.04} />
         </LinearGradient>
+        <LinearGradient id={`${id}fade`} x1="0" x2="0" y1="0" y2="1">
+          <Stop offset="0" stopColor="white" stopOpacity={0} />
+          <Stop offset="0.14" stopColor="white" />
+          <Stop offset="0.86" stopColor="white" />
+          <Stop offset="1" stopColor="white" stopOpacity={0} />
+        </LinearGradient>
+        <Mask id={`${id}edges`}>
+          <Rect width={plot.right} height={plot.bottom} fill={`url(#${id}fade)`} />
+        </Mask>
         <ClipPath id={`${id}plot`}>
-          <Rect x={0} y={0} width={plot.right} height={plot.bottom} />
+          <Rect width={plot.right} height={plot.bottom} />
         </ClipPath>
       </Defs>
       <G clipPath={`url(#${id}plot)`} fill="none" strokeLinecap="round" strokeLinejoin="round">
-        <Path d={drawBand(data.projection) ?? ''} fill={`url(#${id}band)`} />
+        <Path
+          d={drawBand(data.projection) ?? ''}
+          fill={`url(#${id}band)`}
+          mask={`url(#${id}edges)`}
+        />
         <Path d={readingsPath} stroke={muted} strokeOpacity={0.55} strokeWidth={3.5} />
         <Path
           d={splitTrendAtGaps(data.history)

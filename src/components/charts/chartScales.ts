@@ -7,7 +7,7 @@ import type { WeightChartData } from './weightChart.types';
 const MARGIN = { top: 8, right: 34, bottom: 24, left: 6 };
 /** Keeps a flat trend from filling the chart with scale noise. */
 const MIN_WEIGHT_SPAN_KG = 3;
-const WEIGHT_PADDING_RATIO = 0.14;
+const WEIGHT_PADDING_RATIO = 0.1;
 /** A goal further than this many data spans from the data would flatten it, and is left off. */
 const MAX_GOAL_DISTANCE_RATIO = 2;
 
@@ -21,7 +21,7 @@ export interface ChartScales {
   getY: (weightKg: number) => number;
 }
 
-/** Fits the readings and lines. The band may extend past the result. */
+/** Fits the readings, the lines and the inner half of the band. */
 export function computeWeightDomainKg({
   history,
   projection,
@@ -29,7 +29,7 @@ export function computeWeightDomainKg({
 }: WeightChartData): [number, number] {
   const weightsKg = [
     ...history.flatMap((point) => [point.trendKg, point.weightKg ?? point.trendKg]),
-    ...projection.map((point) => point.kg),
+    ...projection.flatMap(({ kg, lowKg, highKg }) => [(kg + lowKg) / 2, (kg + highKg) / 2]),
   ];
   let lowKg = Math.min(...weightsKg);
   let highKg = Math.max(...weightsKg);

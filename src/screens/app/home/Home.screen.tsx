@@ -1,9 +1,11 @@
 import { useQueryClient } from '@tanstack/react-query';
+import Sprout from 'lucide-react-native/icons/sprout';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { getGetHomeQueryKey } from '@/api/generated/client';
+import { Notice } from '@/components/Notice';
 import { useHome } from '@/hooks/useHome';
 import { TabScreenLayout } from '@/layouts/Screen.layout';
-import { getGetHomeQueryKey } from '@/api/generated/client';
 import { InsightCard } from '../forecast/components/InsightCard';
 import { ReviewNotice } from '../review/ReviewNotice';
 import { SyncNotice } from '../timeline/SyncNotice';
@@ -38,6 +40,13 @@ export function HomeScreen(): ReactNode {
         <DraftMealNotice key={meal.id} meal={meal} />
       ))}
       {insight && isInsightUrgent && <InsightCard insight={insight} />}
+      {forecast?.isProvisional && (
+        <Notice
+          icon={Sprout}
+          title={t('home.learning.title')}
+          subtitle={t('home.learning.message')}
+        />
+      )}
       <IntakeCard />
       {insight && !isInsightUrgent && <InsightCard insight={insight} />}
       <GoalDateNotice goal={goal} />

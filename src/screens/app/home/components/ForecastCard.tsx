@@ -13,12 +13,17 @@ import { toLocalDate } from '@/lib/dates';
 import { formatDate, formatTime } from '@/lib/formatDate';
 import { ForecastChart } from '../../forecast/components/ForecastChart';
 import { ForecastHeadline } from '../../forecast/components/ForecastHeadline';
+import type { ChartWindow } from '../../forecast/selectChartData';
 import { ForecastStatistics } from './ForecastStatistics';
 
 const CHART_HEIGHT = 170;
-const CHART_WINDOW = { pastDays: 90, futureDays: 182 };
-/** A history of a few days would be invisible beside half a year of projection. */
-const PROVISIONAL_CHART_WINDOW = { pastDays: 28, futureDays: 28 };
+
+function chooseChartWindow({ isProvisional, status }: Forecast): ChartWindow {
+  // A history of a few days would be invisible beside half a year of projection.
+  if (isProvisional) return { pastDays: 28, futureDays: 28 };
+  const isAtGoal = status === 'reached' || status === 'in_range' || status === 'out_of_range';
+  return { pastDays: 90, futureDays: isAtGoal ? 28 : 182 };
+}
 
 export function ForecastCard({ forecast }: { forecast: Forecast }): ReactNode {
   const { t } = useTranslation();
@@ -33,7 +38,7 @@ export function ForecastCard({ forecast }: { forecast: Forecast }): ReactNode {
       <ForecastHeadline forecast={forecast} />
       <ForecastChart
         forecast={forecast}
-        window={forecast.isProvisional ? PROVISIONAL_CHART_WINDOW : CHART_WINDOW}
+        window={chooseChartWindow(forecast)}
         height={CHART_HEIGHT}
         onPress={openForecast}
       />
