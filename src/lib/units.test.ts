@@ -1,0 +1,21 @@
+import { convertToCm, convertToFeetAndInches, convertToKg, parseDecimal } from './units';
+
+it.each(['93.5', '93,5', ' 93.50 '])('parseDecimal reads "%s" as 93.5', (text) => {
+  expect(parseDecimal(text)).toBe(93.5);
+});
+
+it.each(['', '9 3', '1,234.5', '1e2', '-80'])('parseDecimal refuses "%s"', (text) => {
+  expect(parseDecimal(text)).toBeNaN();
+});
+
+it('converts pounds to kg with three decimals', () => {
+  expect(convertToKg(151, 'lb')).toBe(68.492);
+});
+
+it('converts feet and inches to cm', () => {
+  expect(convertToCm(5, 10)).toBe(177.8);
+});
+
+it('carries inches that round to 12 into feet', () => {
+  expect(convertToFeetAndInches(182.85)).toEqual({ feet: 6, inches: 0 });
+});
