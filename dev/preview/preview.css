@@ -33,3 +33,9 @@ input[autocomplete='one-time-code'] {
 [role='switch'][aria-checked='true'] .switch__thumb {
   inset-inline-start: 18px !important;
 }
+
+/* Focusing an input in a sheet that is still sliding in would scroll the sheet's containers. */
+div[class*='r-overflow-']:has([role='dialog']),
+div[style*='overflow']:has([role='dialog']) {
+  overflow: clip !important;
+}
