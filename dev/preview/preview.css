@@ -39,3 +39,7 @@ div[class*='r-overflow-']:has([role='dialog']),
 div[style*='overflow']:has([role='dialog']) {
   overflow: clip !important;
 }
+
+textarea {
+  field-sizing: content;
+}
