@@ -12,7 +12,7 @@ async function listItems(member, path) {
 }
 
 test(
-  '9: a 4-minute stay at a chain fires one alert, which opens its menu',
+  '9. A 4-minute stay at a chain fires one alert, which opens its menu',
   { tag: '@acceptance' },
   async ({ page, phone }) => {
     const member = await createMember();

@@ -10,7 +10,7 @@ import { readTextFile } from './readTextFile';
 import { getAttribution } from './sourcePlace';
 
 export const DEFAULT_MENU_DIRECTORY = join(__dirname, 'default-menus');
-const DEFAULT_MENU_ATTRIBUTION = 'Trendward’s own estimates (model-labelled)';
+const DEFAULT_MENU_ATTRIBUTION = 'Trendward’s own AI estimates';
 const MENUSTAT_ATTRIBUTION = 'MenuStat, NYC Department of Health (CC0)';
 const MENU_FILE_PATTERN = /^(chains|menu_items)\.csv$/;
 const PLACE_FILE_PATTERN = /^places\.csv$|\.geojson$/;

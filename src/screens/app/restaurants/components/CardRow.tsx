@@ -17,6 +17,7 @@ export function CardRow({ index, rowCount, children }: CardRowProps): ReactNode 
         index === rowCount - 1 && 'mb-3 rounded-b-3xl pb-1.5',
       )}
     >
+      {index > 0 && <View className="mx-4 h-px bg-surface-secondary" />}
       {children}
     </View>
   );

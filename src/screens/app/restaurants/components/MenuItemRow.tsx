@@ -25,28 +25,37 @@ export function MenuItemRow({ item, logCount, onPress }: MenuItemRowProps): Reac
       role="button"
       aria-label={t('restaurants.menu.logItem', { name, kcal: formatKcal(item.kcal) })}
       onPress={onPress}
-      className="flex-row items-center gap-2.5 px-4 py-2.5 active:bg-surface-secondary"
+      accessibilityHint={
+        isLogged ? t('restaurants.menu.loggedCount', { count: logCount }) : undefined
+      }
+      className="gap-1 px-4 py-3 active:bg-surface-secondary"
     >
-      <View className="flex-1 gap-0.5">
-        <Text variant="label">{item.name}</Text>
-        {item.serving && (
-          <Text variant="caption" tone="muted">
-            {item.serving}
-          </Text>
-        )}
-        <MacroDots amounts={item} />
-        {isLogged && (
-          <Text variant="caption" tone="success" className="font-medium">
-            {t('restaurants.menu.loggedCount', { count: logCount })}
-          </Text>
-        )}
+      <View className="flex-row items-baseline gap-3">
+        <Text variant="label" className="flex-1">
+          {item.name}
+        </Text>
+        <Quantity value={formatInteger(item.kcal)} unit={t('common.units.kcal')} />
       </View>
-      <Quantity value={formatInteger(item.kcal)} unit={t('common.units.kcal')} />
-      <Icon
-        icon={isLogged ? CircleCheck : CirclePlus}
-        tone={isLogged ? 'success' : 'accent'}
-        size={24}
-      />
+      <View className="flex-row items-center gap-1.5">
+        <View className="flex-1 flex-row flex-wrap gap-x-3">
+          {item.serving && (
+            <Text variant="caption" tone="muted">
+              {item.serving}
+            </Text>
+          )}
+          <MacroDots amounts={item} />
+        </View>
+        {logCount > 1 && (
+          <Text variant="caption" tone="success" className="font-semibold">
+            {logCount}
+          </Text>
+        )}
+        <Icon
+          icon={isLogged ? CircleCheck : CirclePlus}
+          tone={isLogged ? 'success' : 'accent'}
+          size={24}
+        />
+      </View>
     </Pressable>
   );
 }
