@@ -35,7 +35,8 @@ export const workouts = pgTable(
     kcal: doublePrecision(),
   },
   (table) => [
-    uniqueIndex('workouts_external_id_key').on(table.userId, table.externalId),
+    // externalId leads, so that the planner never uses this index to scan a member's workouts.
+    uniqueIndex('workouts_external_id_key').on(table.externalId, table.userId),
     index('workouts_start_idx').on(table.userId, table.start, table.id),
   ],
 );
