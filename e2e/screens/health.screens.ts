@@ -61,7 +61,9 @@ test('weigh-in review', async ({ page, phone }) => {
   await page.getByText('Is this right?').waitFor();
   await captureScreen(page, 'review');
   await pressButton(page, 'Edit');
+  await page.getByLabel('Correct weight').fill('79.5');
   await captureScreen(page, 'review-edit');
+  await pressButton(page, 'Cancel');
   await pressButton(page, 'Close');
   await captureScreen(page, 'review-notice');
   await sendScaleReading(page, 62, 'Send a week of weigh-ins');

@@ -67,7 +67,7 @@ describe('the Fitness tab', () => {
 
   it("replaces today's steps with those of a pressed bar", async () => {
     await renderHealthScreen('Tabs', { week: WEEK });
-    await screen.findByText('5,014 steps');
+    await screen.findByText('5,014 steps today');
 
     await userEvent.press(screen.getByLabelText('Tuesday, 9,120 steps'));
 

@@ -15,12 +15,17 @@ import { HealthConnection } from './sync/HealthConnection';
 import { createSyncStore } from './sync/syncStore';
 
 /** The server computes the forecast when it is read, so one refresh a sync is one computation. */
-function refreshQueries(queryClient: QueryClient, results: HealthSyncResult[]): void {
+async function refreshQueries(
+  queryClient: QueryClient,
+  results: HealthSyncResult[],
+): Promise<void> {
   if (results.some((result) => result.changedWeighInCount > 0)) {
-    void queryClient.invalidateQueries();
+    await queryClient.invalidateQueries();
   } else {
-    void queryClient.invalidateQueries({ queryKey: getGetFitnessWeekQueryKey() });
-    void queryClient.invalidateQueries({ queryKey: getListWorkoutsQueryKey() });
+    await Promise.all([
+      queryClient.invalidateQueries({ queryKey: getGetFitnessWeekQueryKey() }),
+      queryClient.invalidateQueries({ queryKey: getListWorkoutsQueryKey() }),
+    ]);
   }
 }
 

@@ -1,9 +1,9 @@
 import { cn } from 'heroui-native/utils';
+import AudioLines from 'lucide-react-native/icons/audio-lines';
 import Bell from 'lucide-react-native/icons/bell';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
-import AudioLines from 'lucide-react-native/icons/audio-lines';
 import HeartOff from 'lucide-react-native/icons/heart-off';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -50,12 +50,12 @@ export function PermissionIllustration({
   return (
     <HeroPanel className="grow p-4">
       <Animated.View aria-hidden entering={FadeIn.duration(TRANSITION_MS)}>
-        <View className="self-center rounded-full bg-white/5 p-5">
-          <View className="rounded-full bg-white/10 p-5">
+        <View className="self-center rounded-full bg-accent/10 p-5">
+          <View className="rounded-full bg-accent/15 p-5">
             <View
               className={cn(
                 'size-24 items-center justify-center rounded-full',
-                isRefused ? 'bg-white/15' : 'bg-accent',
+                isRefused ? 'bg-surface' : 'bg-accent',
               )}
             >
               <Icon
@@ -71,7 +71,7 @@ export function PermissionIllustration({
             icon={icons.example}
             title={t(`permissions.${step}.example`)}
             subtitle={t(`permissions.${step}.exampleDetail`)}
-            className="mx-2 mt-8 rounded-3xl bg-white/10 py-3.5"
+            className="mx-2 mt-8 rounded-3xl bg-white py-3.5 dark:bg-white/10"
           />
         )}
       </Animated.View>

@@ -1,3 +1,4 @@
+import { cn } from 'heroui-native/utils';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -77,7 +78,7 @@ export function PermissionPage({ step, onComplete }: PermissionPageProps): React
       }
     >
       <PermissionIllustration step={step} isRefused={refusalReason !== undefined} />
-      <View aria-live="polite" className="min-h-40 gap-2 px-2 pt-3">
+      <View aria-live="polite" className={cn('gap-2 px-2 pt-3', !refusalReason && 'min-h-42')}>
         <Text variant="title" role="heading" className="text-center font-bold">
           {title}
         </Text>

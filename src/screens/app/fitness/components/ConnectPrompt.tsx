@@ -5,11 +5,21 @@ import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { EmptyState } from '@/components/EmptyState';
 import { useServices } from '@/contexts/ServicesContext';
 import { useHealthConnection, useHealthPlatformName } from '../hooks/useHealthConnection';
 import type { ConnectionStatus } from '../sync/HealthConnection';
+import { SourceBadge } from './SourceBadge';
+
+const EXAMPLE_SOURCES = [
+  { sourceApp: 'Strava', sourceIcon: 'strava' },
+  { sourceApp: 'Garmin Connect', sourceIcon: 'garmin' },
+  { sourceApp: 'Nike', sourceIcon: 'nike' },
+  { sourceApp: 'Google Fit', sourceIcon: 'google' },
+  { sourceApp: 'Peloton', sourceIcon: 'peloton' },
+] as const;
 
 /** The first action is the main one. */
 const PROMPTS = {
@@ -57,6 +67,13 @@ export function ConnectPrompt({
           onPress={handlers[action]}
         />
       ))}
+      {status === 'disconnected' && (
+        <View className="flex-row justify-center gap-2 pt-5">
+          {EXAMPLE_SOURCES.map((source) => (
+            <SourceBadge key={source.sourceIcon} {...source} size={32} />
+          ))}
+        </View>
+      )}
     </EmptyState>
   );
 }

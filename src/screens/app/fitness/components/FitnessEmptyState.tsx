@@ -11,9 +11,10 @@ import { SyncStatus } from './SyncStatus';
 export function FitnessEmptyState(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { status, importProgress } = useConnectionState();
+  const { status, importProgress, lastSyncedAt, error } = useConnectionState();
   const platform = useHealthPlatformName();
-  const isLoading = !status || importProgress !== null;
+  const isFirstSync = status === 'connected' && !lastSyncedAt && !error;
+  const isLoading = !status || isFirstSync || importProgress !== null;
 
   return (
     <>

@@ -11,7 +11,7 @@ import { IconButton } from '@/components/IconButton';
 import { QueryFallback } from '@/components/QueryFallback';
 import { useToday } from '@/hooks/useToday';
 import { addDays } from '@/lib/dates';
-import { formatDate } from '@/lib/formatDate';
+import { formatDate, formatLocalDate } from '@/lib/formatDate';
 import { WeekSummary } from './WeekSummary';
 
 interface WeekCardProps {
@@ -24,7 +24,8 @@ export function WeekCard({ query, weeksAgo, onChangeWeek }: WeekCardProps): Reac
   const { t } = useTranslation();
   const today = useToday();
   const endDate = addDays(today, -weeksAgo * daysInWeek);
-  const dateRange = `${formatDate(addDays(endDate, 1 - daysInWeek), endDate)} – ${formatDate(endDate, today)}`;
+  const startDate = addDays(endDate, 1 - daysInWeek);
+  const dateRange = `${formatLocalDate(startDate, { day: 'numeric', month: 'short' })} – ${formatDate(endDate, today)}`;
   // Offline, the placeholder would keep showing another week's figures under this week's dates.
   const week = query.isPlaceholderData && query.isPaused ? undefined : query.data;
 

@@ -7,8 +7,7 @@ import { Quantity } from '@/components/Quantity';
 import { Statistic } from '@/components/Statistic';
 import { Text } from '@/components/Text';
 import { useToday } from '@/hooks/useToday';
-import type { LocalDate } from '@/lib/dates';
-import { formatRelativeDate } from '@/lib/formatDate';
+import { formatLocalDate } from '@/lib/formatDate';
 import { formatInteger } from '@/lib/formatNumber';
 import { SourceBadge } from './SourceBadge';
 import { StepChart } from './StepChart';
@@ -20,9 +19,9 @@ function formatStepCount(count: number | null): string {
 export function WeekSummary({ week }: { week: FitnessWeek }): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const [selectedDate, setSelectedDate] = useState<LocalDate>();
+  const [selectedIndex, setSelectedIndex] = useState(week.steps.length - 1);
   const { steps, stepSource, averageStepCount } = week;
-  const selectedDay = steps.find(({ date }) => date === selectedDate) ?? steps.at(-1);
+  const selectedDay = steps[selectedIndex];
   if (!selectedDay) return null;
 
   return (
@@ -31,11 +30,15 @@ export function WeekSummary({ week }: { week: FitnessWeek }): ReactNode {
         <Quantity
           variant="display"
           value={formatStepCount(selectedDay.count)}
-          unit={t('fitness.units.steps')}
+          unit={t(selectedDay.date === today ? 'fitness.units.stepsToday' : 'fitness.units.steps')}
         />
         <View className="flex-row flex-wrap items-center justify-between gap-x-3">
           <Text variant="caption" tone="muted">
-            {formatRelativeDate(selectedDay.date, today)}
+            {formatLocalDate(selectedDay.date, {
+              weekday: 'short',
+              day: 'numeric',
+              month: 'short',
+            })}
           </Text>
           {stepSource && (
             <View className="flex-row items-center gap-1.5">
@@ -50,8 +53,8 @@ export function WeekSummary({ week }: { week: FitnessWeek }): ReactNode {
       <StepChart
         days={steps}
         averageCount={averageStepCount}
-        selectedDate={selectedDay.date}
-        onSelect={setSelectedDate}
+        selectedIndex={selectedIndex}
+        onSelect={setSelectedIndex}
       />
       <Separator />
       <View className="flex-row flex-wrap justify-between gap-3">

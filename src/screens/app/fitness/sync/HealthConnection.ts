@@ -26,7 +26,7 @@ interface Dependencies {
   signedUpAt: Date;
   sendBatch: (batch: HealthBatch, signal: AbortSignal) => Promise<HealthSyncResult>;
   /** Called once after each sync that uploaded a batch, also if it failed later. */
-  onUploaded: (results: HealthSyncResult[]) => void;
+  onUploaded: (results: HealthSyncResult[]) => Promise<void>;
 }
 
 /** One member's connection to the phone's health store. Runs one sync at a time. */
@@ -140,7 +140,7 @@ export class HealthConnection {
     } catch (error) {
       if (!signal.aborted) this.updateState({ error });
     } finally {
-      if (results.length > 0) onUploaded(results);
+      if (results.length > 0) await onUploaded(results);
       this.updateState({ isSyncing: false, importProgress: null });
     }
   }

@@ -34,7 +34,8 @@ export function ReviewDetail({ weighIn, correction }: ReviewDetailProps): ReactN
   const { t } = useTranslation();
   const { unit } = useUser();
   const today = useToday();
-  const { weightKg, expectedRange, sourceApp, sourceIcon, localDate, takenAt, timeZone } = weighIn;
+  const weightKg = correction.typedWeightKg ?? weighIn.weightKg;
+  const { expectedRange, sourceApp, sourceIcon, localDate, takenAt, timeZone } = weighIn;
   const time = `${formatRelativeDate(localDate, today)}, ${formatTime(takenAt, timeZone)}`;
 
   return (

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useForm, type UseFormReturn, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import type { FlaggedWeighIn } from '@/api/generated/client.schemas';
 import { createWeightTextSchema } from '@/forms/weightText';
@@ -11,6 +11,8 @@ import type { Review } from './useReview';
 export interface WeightCorrection {
   form: UseFormReturn<{ weight: string }, unknown, { weight: number }>;
   isEditing: boolean;
+  /** The weight in the field, while it is being edited and is valid. */
+  typedWeightKg: number | undefined;
   startEditing: () => void;
   cancelEditing: () => void;
   submitWeight: () => void;
@@ -23,11 +25,14 @@ export function useWeightCorrection(
 ): WeightCorrection {
   const { unit } = useUser();
   const [editedId, setEditedId] = useState<string | null>(null);
+  const weightSchema = createWeightTextSchema(unit);
   const form = useForm({
     defaultValues: { weight: '' },
-    resolver: zodResolver(z.object({ weight: createWeightTextSchema(unit) })),
+    resolver: zodResolver(z.object({ weight: weightSchema })),
   });
   const { isDirty } = form.formState;
+  const weightText = useWatch({ control: form.control, name: 'weight' });
+  const isEditing = weighIn?.id === editedId;
 
   function startEditing(): void {
     if (!weighIn) return;
@@ -47,7 +52,8 @@ export function useWeightCorrection(
 
   return {
     form,
-    isEditing: weighIn?.id === editedId,
+    isEditing,
+    typedWeightKg: isEditing ? weightSchema.safeParse(weightText).data : undefined,
     startEditing,
     cancelEditing: () => setEditedId(null),
     submitWeight: () => void form.handleSubmit(acceptWeight)(),
