@@ -23,7 +23,7 @@ export class QuotaService {
   }
 
   /** Call it in the transaction that saves the log: quota_exceeded then rolls the log back. */
-  async chargeLog(user: UserRow, logId: string = crypto.randomUUID()): Promise<void> {
+  async chargeLog(user: UserRow, logId: string): Promise<void> {
     if (user.plan === 'pro') return;
     const week = await this.getCurrentWeek(user);
     if (!(await this.repository.incrementUsage(user.id, week, logId, FREE_WEEKLY_LOG_LIMIT))) {

@@ -40,7 +40,7 @@ export class WeighInsService {
         source: 'manual',
       });
       if (!inserted) return toWeighIn(await this.getRowOrTombstone(user, body.id));
-      await this.quota.chargeLog(user);
+      await this.quota.chargeLog(user, body.id);
       return toWeighIn(inserted);
     });
   }

@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -58,7 +58,8 @@ export async function startTestServer(environment = {}) {
       .get(OnboardingService)
       .completeOnboarding(account.authId, buildOnboarding(onboarding));
     const row = await app.get(UsersRepository).updateUser(id, { plan });
-    for (let count = 0; count < usedLogCount; count++) await app.get(QuotaService).chargeLog(row);
+    for (let count = 0; count < usedLogCount; count++)
+      await app.get(QuotaService).chargeLog(row, randomUUID());
 
     const user = {
       ...account,
