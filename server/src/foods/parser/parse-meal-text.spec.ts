@@ -40,7 +40,7 @@ describe('parseMealText', () => {
     ['mac and cheese', 'Mac and cheese'],
     ['mac and cheese 200 g', 'Mac and cheese'],
     ['pb&j', 'PB&J'],
-    ['pizza with pepperoni', 'Pizza, pepperoni'],
+    ['pizza with pepperoni', 'Pepperoni pizza'],
     ['spinach and feta omelette', 'Spinach omelette'],
     ['ham and swiss on rye', 'Ham and Swiss sandwich'],
     ['cheeseburger with lettuce and tomato on a bun', 'Cheeseburger'],
