@@ -22,7 +22,13 @@ export function createFakeCamera(permission: Permission, createPhoto = renderSam
   function Viewfinder({ ref, subject, onReady }: ViewfinderProps): ReactElement {
     useImperativeHandle(ref, () => ({ takePhoto: () => createPhoto(subject) }));
     useEffect(() => onReady(), [onReady]);
-    return <Image source={createSampleSvgUri(subject)} alt="" style={StyleSheet.absoluteFill} />;
+    return (
+      <Image
+        source={createSampleSvgUri(subject)}
+        accessibilityLabel={`Sample ${subject}`}
+        style={StyleSheet.absoluteFill}
+      />
+    );
   }
 
   return { permission, Viewfinder, pickPhoto: createPhoto };

@@ -47,7 +47,12 @@ export function LogMealSheet({ route: { params } }: RootScreenProps<'LogMeal'>):
             onPress={() => setIsEditingTime(!isEditingTime)}
           />
         ) : (
-          <Button label={t('common.back')} variant="link" size="small" onPress={editor.closePage} />
+          <Button
+            label={t(page.name === 'item' ? 'common.cancel' : 'common.back')}
+            variant="link"
+            size="small"
+            onPress={editor.closePage}
+          />
         )
       }
       isFullHeight

@@ -30,7 +30,7 @@ export function CameraPreview({
   const [isReady, setIsReady] = useState(false);
 
   return (
-    <View className="aspect-square justify-between overflow-hidden rounded-3xl bg-black p-3">
+    <View className="aspect-[4/5] justify-between overflow-hidden rounded-3xl bg-black p-3">
       {isFocused && (
         <Viewfinder
           ref={viewfinderRef}

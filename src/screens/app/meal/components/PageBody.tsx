@@ -14,7 +14,7 @@ export function PageBody({
       >
         {children}
       </ScrollView>
-      <View className={footer ? 'gap-2 px-4 pt-2 pb-3' : 'h-2'}>{footer}</View>
+      <View className={footer ? 'gap-2 border-t border-separator px-4 py-3' : 'h-2'}>{footer}</View>
     </View>
   );
 }

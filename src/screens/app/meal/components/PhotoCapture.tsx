@@ -75,7 +75,7 @@ export function PhotoCapture({
       </EmptyState>
     );
   }
-  if (status !== 'granted') return <View className="aspect-square rounded-3xl bg-black" />;
+  if (status !== 'granted') return <View className="aspect-[4/5] rounded-3xl bg-black" />;
   return (
     <CameraPreview
       subject={subject}

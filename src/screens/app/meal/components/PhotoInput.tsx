@@ -40,7 +40,7 @@ export function PhotoInput({ editor }: { editor: MealEditor }): ReactNode {
         <MealPhoto
           photoUrl={photos.meal.photoUrl}
           localUri={photos.meal.localUri}
-          className="h-40 rounded-3xl"
+          className="h-48 rounded-3xl"
         />
         <IconButton
           icon={Trash2}

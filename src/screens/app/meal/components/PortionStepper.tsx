@@ -53,7 +53,7 @@ export function PortionStepper(props: PortionStepperProps): ReactNode {
       <Text
         variant="label"
         aria-live="polite"
-        className="-mx-1 shrink text-center text-[14px] tabular-nums"
+        className="pointer-events-none -mx-2 shrink text-center text-[14px] tabular-nums"
       >
         {formatPortion(props.item)}
       </Text>

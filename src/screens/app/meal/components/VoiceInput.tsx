@@ -50,7 +50,7 @@ export function VoiceInput({ editor }: { editor: MealEditor }): ReactNode {
 
   return (
     <View className="items-center gap-3 rounded-3xl border border-border px-5 pt-6 pb-5">
-      <View className="min-h-24 justify-center gap-1">
+      <View className="min-h-48 justify-center gap-1">
         <Text variant="statistic" className="text-center">
           {visibleText || t(isListening ? 'meal.voice.listening' : 'meal.voice.title')}
         </Text>
