@@ -4,6 +4,7 @@ import { FoodsService } from '../foods/foods.service.js';
 import { ValidationError } from '../http/api-error.js';
 import { LanguageModelClient, type ModelRequest } from '../language-model/language-model.client.js';
 import { PhotoStore } from '../media/photo-store.js';
+import { type RateLimit, RateLimiter } from '../rate-limit/rate-limiter.js';
 import type { UserRow } from '../users/users.table.js';
 import { buildEstimatedItem, toSingleServing } from './build-items.js';
 import type { ParsedMeal, ParseMeal } from './meal-parsing.dto.js';
@@ -15,6 +16,8 @@ import {
   type FoodEstimate,
   type ImageEstimate,
 } from './model-requests.js';
+
+const PARSE_RATE_LIMIT: RateLimit = { name: 'meal-parsing', maxCount: 300, windowSeconds: 3600 };
 
 function requireField(body: ParseMeal, field: 'text' | 'photoUrl'): string {
   const value = body[field];
@@ -31,9 +34,11 @@ export class MealParsingService {
     private readonly model: LanguageModelClient,
     private readonly photoStore: PhotoStore,
     private readonly menuReader: MenuReader,
+    private readonly rateLimiter: RateLimiter,
   ) {}
 
   async parseMeal(user: UserRow, body: ParseMeal): Promise<ParsedMeal> {
+    await this.rateLimiter.consume(PARSE_RATE_LIMIT, user.id);
     if (body.method === 'chat' || body.method === 'voice') {
       const items = await this.parseText(user, requireField(body, 'text'));
       return { items, note: null, failure: null };

@@ -62,8 +62,15 @@ export class PhotoStore implements OnApplicationBootstrap {
     return Buffer.from(await this.disk.getBytes(buildKey(userId, photoUrl)));
   }
 
-  listPhotos(userId: string): Promise<PhotoRow[]> {
-    return this.repository.listPhotos(userId);
+  /** Omits the row of a failed upload, which has no file and remains until it expires. */
+  async listPhotos(userId: string): Promise<PhotoRow[]> {
+    const storedPhotos: PhotoRow[] = [];
+    for (const photo of await this.repository.listPhotos(userId)) {
+      const hasFile =
+        photo.expiresAt === null || (await this.disk.exists(buildKey(userId, photo.photoUrl)));
+      if (hasFile) storedPhotos.push(photo);
+    }
+    return storedPhotos;
   }
 
   /** Cancels the expiry of a photo that a meal now uses. It must be the member's own. */
