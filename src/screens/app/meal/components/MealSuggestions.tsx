@@ -12,6 +12,7 @@ import { Text } from '@/components/Text';
 import { useToday } from '@/hooks/useToday';
 import { formatRelativeDate, formatTime } from '@/lib/formatDate';
 import { formatInteger } from '@/lib/formatNumber';
+import { getLogTitle } from '../../timeline/describeLog';
 import { useMealSuggestions } from '../hooks/useMealSuggestions';
 import { OutlinedRow } from './OutlinedRow';
 
@@ -34,7 +35,7 @@ function SuggestionList({ kind, suggestions, onSelect }: SuggestionListProps): R
         <ListRow
           key={meal.id}
           icon={kind === 'frequent' ? Repeat : History}
-          title={meal.items.map((item) => item.name).join(', ')}
+          title={getLogTitle({ type: 'meal', record: meal })}
           subtitle={
             kind === 'frequent'
               ? t('meal.suggestions.logCount', { count: logCount })

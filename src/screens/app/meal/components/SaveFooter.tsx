@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { createMealBodyItemsMax } from '@/api/generated/zod';
 import { Button } from '@/components/Button';
 import { ErrorText } from '@/components/ErrorText';
+import { QuotaHint } from '@/components/QuotaHint';
 import { Text } from '@/components/Text';
-import { useQuota } from '@/sync/useQuota';
 import type { MealEditor } from '../hooks/useMealEditor';
 import { useSaveMeal } from '../hooks/useSaveMeal';
 import { listSelectedItems } from '../lib/mealForm';
@@ -19,7 +19,6 @@ export function SaveFooter({
   params: LogMealParams;
 }): ReactNode {
   const { t } = useTranslation();
-  const quota = useQuota();
   const saveMeal = useSaveMeal(form, params);
   const items = listSelectedItems(form);
   const isEdit = params?.meal?.status === 'saved';
@@ -49,15 +48,7 @@ export function SaveFooter({
         isDisabled={items.length === 0 || hasTooManyItems || isEstimating}
         onPress={() => saveMeal('saved')}
       />
-      {quota && !isEdit && (
-        <Text
-          variant="caption"
-          tone={quota.remainingCount === 0 ? 'warning' : 'muted'}
-          className="text-center"
-        >
-          {t('meal.quota.remaining', { remainingCount: quota.remainingCount, limit: quota.limit })}
-        </Text>
-      )}
+      {!isEdit && <QuotaHint />}
     </>
   );
 }

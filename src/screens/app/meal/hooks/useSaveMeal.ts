@@ -30,7 +30,7 @@ export function useSaveMeal(
     const photo = form.photos.meal;
     const content = {
       eatenAt: form.eatenAt.toISOString(),
-      text: form.text.trim() || form.hint.trim() || null,
+      text: form.text.trim() || (photo && form.hint.trim()) || null,
       items: listSelectedItems(form),
       // A photo that is already in the queue is left out, so that its upload is not overwritten.
       ...(photo?.localUri && photo.localUri === params.localPhotoUri
