@@ -1,5 +1,4 @@
 import * as Location from 'expo-location';
-import * as TaskManager from 'expo-task-manager';
 import { createLocationAdapter } from './location.adapter';
 
 jest.mock('expo-task-manager', () => {
@@ -29,6 +28,8 @@ jest.mock('expo-location', () => {
   };
 });
 
+const { registeredNames, runRegisteredTasks } = jest.requireMock('expo-task-manager');
+
 const GRANTED = { status: 'granted', granted: true, canAskAgain: true };
 const DENIED = { status: 'denied', granted: false, canAskAgain: true };
 const GEOFENCE = { id: 'diner', latitude: 40, longitude: -100, radiusM: 150 };
@@ -46,7 +47,7 @@ let events;
 
 beforeEach(async () => {
   await tracker.stopUpdates();
-  TaskManager.registeredNames.clear();
+  registeredNames.clear();
   Location.getBackgroundPermissionsAsync.mockResolvedValue(GRANTED);
   events = [];
   tracker.setEventHandler(async (event) => void events.push(event));
@@ -66,7 +67,7 @@ it.each([
 it('emits a geofence event from its background task', async () => {
   await tracker.setGeofences([GEOFENCE]);
 
-  await TaskManager.runRegisteredTasks({ eventType: 2, region: { identifier: 'diner' } });
+  await runRegisteredTasks({ eventType: 2, region: { identifier: 'diner' } });
 
   expect(events).toEqual([{ type: 'exit', geofenceId: 'diner' }]);
 });
@@ -74,7 +75,7 @@ it('emits a geofence event from its background task', async () => {
 it('emits each fix of a background batch', async () => {
   await tracker.startUpdates();
 
-  await TaskManager.runRegisteredTasks({ locations: [NATIVE_FIX, NATIVE_FIX] });
+  await runRegisteredTasks({ locations: [NATIVE_FIX, NATIVE_FIX] });
 
   expect(events).toEqual([FIX_EVENT, FIX_EVENT]);
 });
@@ -97,7 +98,7 @@ it('unregisters its geofences after background permission is revoked', async () 
 
   await tracker.setGeofences([GEOFENCE]);
 
-  expect(TaskManager.registeredNames.size).toBe(0);
+  expect(registeredNames.size).toBe(0);
 });
 
 it('has no current fix while location services are off', async () => {

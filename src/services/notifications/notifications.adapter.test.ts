@@ -1,4 +1,3 @@
-import * as Notifications from 'expo-notifications';
 import { createNotificationsAdapter } from './notifications.adapter';
 
 jest.mock('expo-notifications', () => {
@@ -24,6 +23,8 @@ jest.mock('expo-notifications', () => {
   };
 });
 
+const { emitTap } = jest.requireMock('expo-notifications');
+
 function collectTaps(action?) {
   const taps = [];
   const unsubscribe = createNotificationsAdapter().subscribeToTaps((data) => taps.push(data));
@@ -33,20 +34,20 @@ function collectTaps(action?) {
 }
 
 it('delivers the tap that launched the app', () => {
-  Notifications.emitTap('launch');
+  emitTap('launch');
 
   expect(collectTaps()).toEqual([{ identifier: 'launch' }]);
 });
 
 it('delivers a launch tap once when it also arrives as an event', () => {
-  Notifications.emitTap('launch');
+  emitTap('launch');
 
-  expect(collectTaps(() => Notifications.emitTap('launch'))).toHaveLength(1);
+  expect(collectTaps(() => emitTap('launch'))).toHaveLength(1);
 });
 
 it('does not deliver a handled tap to the next subscriber', () => {
-  Notifications.emitTap('launch');
-  collectTaps(() => Notifications.emitTap('launch'));
+  emitTap('launch');
+  collectTaps(() => emitTap('launch'));
 
   expect(collectTaps()).toEqual([]);
 });

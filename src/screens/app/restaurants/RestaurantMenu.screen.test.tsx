@@ -86,7 +86,8 @@ describe('Menu view', () => {
     await renderMenu();
     await pressButton(LOG_FRIES);
 
-    await pressButton('Undo');
+    // A toast renders its content twice, the second time to measure it.
+    await userEvent.press(screen.getAllByText('Undo')[0]);
 
     expect(screen.getByText('740 kcal left')).toBeOnTheScreen();
   });
