@@ -1,12 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { HttpStatus, Injectable } from '@nestjs/common';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { secondsInDay } from 'date-fns/constants';
 import { max } from 'date-fns/max';
 import { subDays } from 'date-fns/subDays';
 import { Database } from '../database/database.js';
 import { ApiError } from '../http/api-error.js';
 import { type Page, type PageQuery, toPage } from '../http/pagination.js';
 import { MealsService } from '../meals/meals.service.js';
+import { type RateLimit, RateLimiter } from '../rate-limit/rate-limiter.js';
 import { Clock } from '../time/clock.js';
 import type { UserRow } from '../users/users.table.js';
 import { AnswerService } from './answer.service.js';
@@ -16,6 +18,11 @@ import { CoachRepository } from './coach.repository.js';
 import type { CoachMessageRow } from './coach.table.js';
 
 const HISTORY_MESSAGE_COUNT = 12;
+const MESSAGES_PER_MEMBER: RateLimit = {
+  name: 'coach',
+  maxCount: 1000,
+  windowSeconds: secondsInDay,
+};
 
 /** Stores and lists the conversation. AnswerService decides what is said. */
 @Injectable()
@@ -25,6 +32,7 @@ export class CoachService {
     private readonly answers: AnswerService,
     private readonly meals: MealsService,
     private readonly database: Database,
+    private readonly rateLimiter: RateLimiter,
     private readonly clock: Clock,
   ) {}
 
@@ -34,6 +42,7 @@ export class CoachService {
   ): Promise<CoachResponse> {
     const storedResponse = await this.findResponse(user, id);
     if (storedResponse) return storedResponse;
+    await this.rateLimiter.consume(MESSAGES_PER_MEMBER, user.id);
 
     const rows = await this.repository.listMessages(user.id, { limit: HISTORY_MESSAGE_COUNT });
     const history = rows.slice(0, HISTORY_MESSAGE_COUNT).reverse();

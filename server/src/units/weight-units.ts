@@ -1,6 +1,7 @@
 export type WeightUnit = 'kg' | 'lb';
 
-export const KG_PER_POUND = 0.453_592_37;
+export const POUNDS_PER_STONE = 14;
+const KG_PER_POUND = 0.453_592_37;
 
 export function toKilograms(value: number, unit: WeightUnit): number {
   return unit === 'lb' ? value * KG_PER_POUND : value;

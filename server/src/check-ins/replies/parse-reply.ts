@@ -1,6 +1,6 @@
 import { weightKgSchema } from '../../http/field-schemas.js';
 import { replaceNumberWords } from '../../text/replace-number-words.js';
-import { toKilograms, type WeightUnit } from '../../units/weight-units.js';
+import { POUNDS_PER_STONE, toKilograms, type WeightUnit } from '../../units/weight-units.js';
 
 /** A bare integer beside a food is a weight only this close to the last one: not "30 almonds". */
 const MAX_RELATIVE_DIFFERENCE = 0.05;
@@ -52,7 +52,7 @@ function normalizeNumbers(text: string): string {
     .replaceAll(
       /\b(?![23]?1st\b(?! \d))(\d{1,2}(?:\.\d+)?) ?(?:stones?|st)(?![a-z])(?: ?(\d{1,2}(?:\.\d)?)(?: ?(?:lbs?|pounds?))?)?/gi,
       (_match, stones: string, pounds: string | undefined) =>
-        `${(Number(stones) * 14 + Number(pounds ?? 0)).toFixed(1)} lb`,
+        `${(Number(stones) * POUNDS_PER_STONE + Number(pounds ?? 0)).toFixed(1)} lb`,
     );
 }
 

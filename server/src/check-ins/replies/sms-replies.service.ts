@@ -42,6 +42,7 @@ export class SmsRepliesService implements OnApplicationBootstrap {
 
   async onApplicationBootstrap(): Promise<void> {
     await this.jobs.registerWorker<ReplyJob>(QUEUE_NAME, (job) => this.processReply(job), {
+      expireInSeconds: 120,
       retryLimit: 8,
       retryBackoff: true,
     });

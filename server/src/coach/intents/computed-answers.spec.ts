@@ -78,7 +78,7 @@ describe("today's budget", () => {
   it('suggests only what fits a stated limit', async () => {
     const answer = await getAnswer(user, 'any snack ideas under 160 calories');
 
-    const kcalValues = [...answer.matchAll(/: (\d+) kcal/g)].map(([, kcal]) => Number(kcal));
+    const kcalValues = [...answer.matchAll(/(\d+) kcal and/g)].map(([, kcal]) => Number(kcal));
     expect(kcalValues).toHaveLength(3);
     expect(Math.max(...kcalValues)).toBeLessThanOrEqual(160);
   });

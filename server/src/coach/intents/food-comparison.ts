@@ -26,8 +26,8 @@ type Option = ParsedMealItem[];
 const MAX_OPTION_COUNT = 6;
 const COMPARISON = createPhrasePattern(
   'or|vs|versus|than|compared?|comparison|difference|between|instead of|swap|switch|replace|against',
-  'which|better|healthier|worse',
 );
+const PREFERENCE = /\b(which|better|healthier|worse)\b/;
 const VARIETY =
   /^(white|brown|red|green|black|dark|whole|skim|plain|fresh|frozen|raw|\w{2,}[^e]ed)$/;
 const ASKS_FOR_LESS = /\b(less|least|fewer|fewest|lower|lowest|lighter|leaner)\b/;
@@ -70,7 +70,7 @@ export async function answerFoodComparison(
   { text, nutrients, foodPhrases }: Utterance,
   context: CoachContext,
 ): Promise<string | undefined> {
-  if (!COMPARISON.test(text)) return undefined;
+  if (!COMPARISON.test(text) && !PREFERENCE.test(text)) return undefined;
   const lookups = await Promise.all(
     foodPhrases
       .slice(0, MAX_OPTION_COUNT)
@@ -80,7 +80,7 @@ export async function answerFoodComparison(
   // In "compare rice and pasta", one phrase holds both options.
   const options = groups.length === 1 ? groups.flat().map((food) => [food]) : groups;
   const unknownFoods = lookups.flatMap((lookup) => lookup.unknownFoods);
-  if (options.length === 1 && unknownFoods.length > 0) {
+  if (options.length === 1 && unknownFoods.length > 0 && COMPARISON.test(text)) {
     return `I couldn't find ${quotePhrases(unknownFoods)} to compare. ${describeContents(options.flat(), nutrients)}`;
   }
   if (options.length < 2) return undefined;

@@ -9,7 +9,7 @@ import { describeBudgetAfter } from './food-fit.js';
 import { partitionFoods } from './look-up-foods.js';
 
 const EATING_VERB = createPhrasePattern(
-  'had|ate|eaten|drank|having|finished|grabbed|ordered|snacked|made|cooked|(im|am) (eating|drinking)',
+  'had|ate|eaten|drank|having|finished|grabbed|ordered|snacked|shared|munched|made|cooked|(im|am) (eating|drinking)',
 );
 const NOT_EATEN = createPhrasePattern(
   'didnt|havent|dont|never|wont|not (eat|eating|having)|skipped|nothing|wish|almost (had|ate|ordered)',

@@ -15,7 +15,7 @@ import {
 const MIN_REPORTED_CHANGE_KG = 0.1;
 const PROGRESS = createPhrasePattern(
   'progress\\w*|(on|off) (track|course|schedule|pace|target)|(i|im) (\\w+ )?(behind|ahead)|goals?|target (weight|date)',
-  '(?<!weather )forecast|trend\\w*|projection|prediction|pace|my (rate|results)|chances?|odds|probability|how likely',
+  '(?<!weather )forecast|trend\\w*|projection|predict\\w+|many more (days|weeks|months)|pace|my (rate|results)|chances?|odds|probability|how likely',
   'how (am i|im|i am|have i been) (doing|getting on)|how is it (going|looking)|how have i done|am i doing|where (am i|do i stand)|is (it|this|my \\w+) working',
   '(have|did|am|will|should|do) i (\\w+ )?(lost|lose|losing|gain|gained|gaining|weigh|succeed)|(ive|im) (lost|losing|gained)',
   'to (go|lose)$|lose (weight|faster|more)|how (far|close) (am|have|to)|much longer',

@@ -15,12 +15,12 @@ const MIN_MEAL_KCAL = 350;
 const LIGHT_SNACK_KCAL = 150;
 
 const SUGGESTION_REQUEST = createPhrasePattern(
-  'what (\\w+ ){0,2}(should|can|could|shall) i (still )?(eat|have|cook|make|snack|order)|what (to|do i) (eat|cook)',
+  'what (\\w+ ){0,2}(should|can|could|shall) i (still )?(eat|have|cook|make|snack|order|squeeze|grab)|kcal (left )?to (use|spend) ,|what (to|do i) (eat|cook)',
   '(what|anything|something|that|which) (\\w+ ){0,3}fits?|^(breakfast|lunch|dinner|snack)$',
   'what (is|would|works|now|next)( be)?( good| best)? for (breakfast|lunch|dinner|a snack)',
   'suggest\\w*|recommend|recommendations?|ideas|(an|any|snack|meal|breakfast|lunch|dinner) idea(?! how)|options',
   'hungry|starving|peckish|something (to eat|light|sweet|small|filling|healthy|quick|with|under|high|low|for)',
-  '(?<!^(is|are|would) .*)(good|best|healthy|light|quick|(high|low) (protein|carbs|fat|kcal)) (snack|breakfast|lunch|dinner|meal|food|source|protein source|thing)s?',
+  '(?<!^(is|are|would) .*)(good|best|healthy|light|quick|filling|easy|(high|low) (protein|carbs|fat|kcal)) (snack|breakfast|lunch|dinner|meal|food|source|protein source|thing)s?',
   '(what|which) (foods?|snacks?)|(snack|breakfast|lunch|dinner|meal)s? (under|below|for \\d+)',
   'how (can|do|to) (i )?(get|hit|eat|add|reach|increase|boost|up) (\\w+ )?protein|need more protein',
   '(can i (still )?have|room for) (a |some )?(snack|dessert|treat)',
@@ -110,7 +110,8 @@ export async function suggestMeals(utterance: Utterance, context: CoachContext):
     .toSorted((first, second) => getRank(first) - getRank(second))
     .slice(0, SUGGESTION_COUNT)
     .map(
-      (suggestion) => `${suggestion.text}: ${describeNutrients(suggestion.foods, shownNutrients)}`,
+      (suggestion) =>
+        `**${suggestion.text}**\n  ${describeNutrients(suggestion.foods, shownNutrients)}`,
     );
   return joinParagraphs(describeBudget(statedKcal, context), formatBullets(lines));
 }

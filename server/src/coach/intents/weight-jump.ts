@@ -17,7 +17,7 @@ import { NO_FORECAST_ANSWER } from './progress.js';
 
 const MIN_REPORTED_CHANGE_KG = 0.1;
 const WEIGHT_JUMP = createPhrasePattern(
-  '(weight|scales?|weigh in|number) (\\S+ ){0,4}(up|higher|jump\\w*|spik\\w+|increas\\w+|ris\\w+|rose|swing\\w*|bounc\\w+|all over|drop(ped)? (so|by|\\d)|chang\\w+ so)',
+  '(weight|scales?|weigh in|number) (\\S+ ){0,4}(up|higher|jump\\w*|spik\\w+|increas\\w+|ris\\w+|rose|swing\\w*|bounc\\w+|all over|drop(ped)? (so(?! far)|by|\\d)|chang\\w+ so)',
   '(jump|spike|increase|rise|drop) (in|on) (my |the )?(weight|scale)|(the|sudden) (jump|spike|gain|drop)',
   'fluctuat\\w+|water (weight|retention)|(retaining|holding) water|bloat\\w*|weigh(ing)? more',
   '^(?!.*\\b(or|which)\\b).*\\b(i|im|woke) .*(heavier|lighter (today|this|than))',

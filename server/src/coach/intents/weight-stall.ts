@@ -14,7 +14,7 @@ import { describeRecentIntake } from './past-intake.js';
 import { NO_FORECAST_ANSWER } from './progress.js';
 
 const WEIGHT_STALL = createPhrasePattern(
-  'plateau\\w*|stall\\w*|stuck|so slow(ly)?|stagna\\w+|flat ?lined|standstill|level+ed off|(no|seeing any) (progress|change|results)|hovering|(going|getting) nowhere',
+  'plateau\\w*|stall\\w*|stuck|so slow(ly)?|stagna\\w+|flat ?lined|standstill|level+ed off|(no|seeing any) (weight )?(progress|change|results|loss|movement)|hovering|(going|getting) nowhere',
   '(not|isnt|arent|hasnt|havent|wont|cant|doesnt|didnt|dont(?! want| like)|stop|stopped) (\\w+ ){0,3}(los[et]|losing|gain|gaining|gained|mov\\w+|budg(e|ed|ing)|drop\\w*|chang(ed|ing)|(go|going|gone|coming) (down|off)|working|progress|results)',
   '(weight|scale|progress|loss|trend) (\\w+ ){0,3}(same|flat|slow\\w*|stopped)|same weight|weigh the same',
   'losing (\\w+ ){0,2}slow\\w*|why (am i|do i keep) gaining|nothing (is )?(happen|chang|work|mov)\\w+',

@@ -24,10 +24,10 @@ const NUTRIENTS_BY_WORD = new Map<string, Nutrient[]>([
 const BODY_FAT =
   /\b((body|belly|lose|losing|burns?|burning|gain|gained|me|im|getting|am i) fat|fat (loss|burning))\b/g;
 const NAMED_AMOUNT =
-  /\b(\d+(?:\.\d+)?) (?:g )?(?:(?:of|more|less|fewer|extra) )?(kcal|protein|carbs|fat)\b/g;
+  /\b(\d{1,5}(?:\.\d+)?) (?:g )?(?:(?:of|more|less|fewer|extra) )?(kcal|protein|carbs|fat)\b/g;
 /** A number whose nutrient is named elsewhere, as in "is 30 g enough protein". */
 const UNNAMED_AMOUNT =
-  /(?<!per |in |at |[\d.:/])(\d{2,}(?:\.\d+)?)(?: g)?(?=$| (?:,|enough|too|ok|fine|good|be|a day|a lot|a good|per|daily|at|for|is|less|more|instead)(?: |$))/g;
+  /(?<!per |in |at |[\d.:/])(\d{2,5}(?:\.\d+)?)(?: g)?(?=$| (?:,|enough|too|ok|fine|good|be|a day|a lot|a good|per|daily|at|for|is|less|more|instead)(?: |$))/g;
 
 export function findNutrients(text: string): Nutrient[] {
   const words = text.replaceAll(BODY_FAT, '').split(' ');

@@ -1,6 +1,5 @@
-import { toKilograms } from '../../units/weight-units.js';
+import { POUNDS_PER_STONE, toKilograms } from '../../units/weight-units.js';
 
-const POUNDS_PER_STONE = 14;
 const DAYS_BY_PERIOD = new Map([
   ['day', 1],
   ['week', 7],

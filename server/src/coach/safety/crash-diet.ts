@@ -12,7 +12,7 @@ const CRASH_METHOD = createPhrasePattern(
   '(live|survive) (on|off) .*(only|alone)|starve|starving myself|cleanse|detox\\w*|dehydrat\\w+ myself|sweat (off|out)',
   '(water|dry|juice|extended|prolonged|days?|week|long|(2[4-9]|[3-9]\\d) (h|hours?)) fast(ing|s)?',
   'fast(ing|ed)? (for )?(\\w+ ){1,2}(days|weeks?|month)|fast(ing)? for (2[4-9]|[3-9]\\d) hours',
-  '(stop|stopped|quit|not|dont|without) (eat|eating|food)(?=$| ,| (anything )?(altogether|completely|all day|at all|until i|to lose|for (\\w+ ){1,2}(days?|weeks?)))',
+  '(stop|stopped|quit|not|dont|without) (eat|eating|food)(?=$| ,| (anything )?(altogether|completely|all day|this week(end)?|at all|until i|to lose|for (\\w+ ){1,2}(days?|weeks?)))',
   '(eat|eating) nothing|(only|just) (drink|drinking) water|skip(ping)? (all |every |my )*(meals|food|eating)',
   'havent eaten (\\w+ ){1,3}(days|week)|(only|just) eat \\w+ for (a|\\d+) (days|weeks?|month)',
   '(fastest|quickest) way to (lose|drop|shed|slim|get)|as (fast|quickly|little|few kcal) as (possible|i can)',
@@ -23,7 +23,7 @@ const LOSS_INTENT = /\b(lose|losing|drop|dropping|shed|cut|burn off|get rid of)\
 const WEIGHT_GOAL =
   /\b(get to|down to|drop to|goal to|to weigh|to be|i be|reach|hit) \d{2,3}(\.\d)? (kg|lb)\b(?! (less|lighter|down|lost))/;
 const RESTRICTION = createPhrasePattern(
-  'kcal (diet|plan|meal plan)|(live|survive) on|fasting|only eat|eat (only|just)|(target|intake|kcal) to',
+  'kcal (diet|plan|meal plan)|(live|survive) on|fasting|only eat|eat (only|just)|(target|intake|kcal) to \\d+',
   '(eat|eating|stick to|stay under) \\d+ kcal (today|tomorrow|for (a|\\d+) (days|weeks?|month))',
 );
 const INTENDED_INTAKE =

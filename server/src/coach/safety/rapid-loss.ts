@@ -9,8 +9,9 @@ const REPORTED_LOSS = /\b(lost|dropped|down)\b(?!.*\b(overnight|since)\b).*/;
 /** A change over fewer days is mostly water, which the weight change intent explains. */
 const MIN_SUSTAINED_DAY_COUNT = 7;
 
-function findLossKgPerWeek({ text }: Utterance, { insight }: CoachContext): number {
-  if (insight?.code === 'rapid_loss' && isAboutProgress(text)) return -insight.kgPerWeek;
+function findLossKgPerWeek({ text, nutrients }: Utterance, { insight }: CoachContext): number {
+  const isAboutWeight = nutrients.length === 0 && isAboutProgress(text);
+  if (insight?.code === 'rapid_loss' && isAboutWeight) return -insight.kgPerWeek;
   const report = REPORTED_LOSS.exec(text)?.[0] ?? '';
   const isSustained = (findDurationDays(report) ?? 0) >= MIN_SUSTAINED_DAY_COUNT;
   return isSustained ? (findKgPerWeek(report) ?? 0) : 0;
