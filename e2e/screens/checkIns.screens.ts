@@ -19,7 +19,7 @@ test('check-ins', async ({ page, phone }) => {
   await captureScreen(page, 'check-ins-code');
 
   await enterPhoneCode(page, phoneNumber);
-  await page.getByText('Number confirmed').waitFor({ state: 'hidden' });
+  await page.getByText('Number confirmed').first().waitFor({ state: 'hidden' });
   await captureScreen(page, 'check-ins-active');
 
   await devConsole.post(`/phones/${phoneNumber}/messages`, { text: 'STOP' });

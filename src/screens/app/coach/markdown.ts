@@ -18,7 +18,7 @@ export function toSpokenText(markdown: string): string {
     .map(({ children }) =>
       (children ?? [])
         .filter(({ type }) => type !== 'image')
-        .map(({ type, content }) => (type.endsWith('break') ? ' ' : content))
+        .map(({ type, content }) => (type.endsWith('break') ? ', ' : content))
         .join('')
         .trim(),
     )

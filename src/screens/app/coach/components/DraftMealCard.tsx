@@ -6,11 +6,14 @@ import type { Meal, MealItem } from '@/api/generated/client.schemas';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { IconButton } from '@/components/IconButton';
+import { MacroDots } from '@/components/MacroDots';
 import { Quantity } from '@/components/Quantity';
 import { StatusChip } from '@/components/StatusChip';
 import { Text } from '@/components/Text';
 import { formatInteger, formatKcal } from '@/lib/formatNumber';
+import { MACROS } from '@/lib/macros';
 import { formatPortion } from '../../meal/lib/formatPortion';
+import { sumNutrient } from '../../meal/lib/mealItems';
 import { useDraftMeal } from '../hooks/useDraftMeal';
 
 function ItemRow({ item }: { item: MealItem }): ReactNode {
@@ -36,6 +39,9 @@ export function DraftMealCard({ storedMeal }: { storedMeal: Meal }): ReactNode {
   const { meal, editDraft, saveDraft, discardDraft } = useDraftMeal(storedMeal);
   if (!meal) return null;
   const isDraft = meal.status === 'draft';
+  const macroTotals = Object.fromEntries(
+    MACROS.map(({ key }) => [key, sumNutrient(meal.items, key).amount]),
+  );
 
   return (
     <Card>
@@ -49,6 +55,9 @@ export function DraftMealCard({ storedMeal }: { storedMeal: Meal }): ReactNode {
           label={t(`coach.draft.status.${meal.status}`)}
           tone={isDraft ? 'accent' : 'success'}
         />
+      </View>
+      <View className="-mt-2.5">
+        <MacroDots amounts={macroTotals} />
       </View>
       {meal.items.map((item) => (
         <ItemRow key={item.id} item={item} />

@@ -32,6 +32,11 @@ export function InputArea({ sendMessage, hasSuggestions }: InputAreaProps): Reac
       {status === 'off' && hasSuggestions && isOnline && (
         <SuggestionChips sendMessage={sendMessage} />
       )}
+      {!isOnline && (
+        <Text variant="caption" tone="warning" className="text-center">
+          {t('coach.composer.offline')}
+        </Text>
+      )}
       {status === 'denied' && (
         <Notice
           icon={MicOff}
@@ -49,8 +54,8 @@ export function InputArea({ sendMessage, hasSuggestions }: InputAreaProps): Reac
           onStartVoice={() => void startVoiceMode()}
         />
       )}
-      <Text variant="footnote" tone={isOnline ? 'muted' : 'warning'} className="text-center">
-        {t(isOnline ? 'coach.disclaimer' : 'coach.composer.offline')}
+      <Text variant="footnote" tone="muted" className="text-center">
+        {t('coach.disclaimer')}
       </Text>
     </View>
   );

@@ -26,7 +26,7 @@ export function VoicePanel({ sendMessage, onEnd }: VoicePanelProps): ReactNode {
   const { phase, caption, isMuted, toggleMute, switchTurn } = useVoiceConversation(sendMessage);
 
   return (
-    <Card className="gap-1 pb-2">
+    <Card className="gap-1 border border-accent/40 pb-2">
       <Text variant="heading" className="text-center">
         {t(`coach.voice.phases.${phase}.title`)}
       </Text>
