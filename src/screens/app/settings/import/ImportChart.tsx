@@ -11,7 +11,7 @@ import { formatInteger } from '@/lib/formatNumber';
 
 const HEIGHT = 170;
 const PADDING = 10;
-const AXIS_WIDTH = 68;
+const LABEL_CHARACTER_WIDTH = 7;
 
 interface ImportChartProps {
   /** In date order. */
@@ -29,17 +29,15 @@ export function ImportChart({ points, unitName }: ImportChartProps): ReactNode {
   if (!firstPoint || !lastPoint) return null;
 
   const values = points.map((point) => point.value);
-  const plotRight = width - AXIS_WIDTH;
+  const maxValue = Math.max(...values) + 1;
+  const formatValue = (value: number): string => `${formatInteger(value)} ${unitName}`;
+  const plotRight = width - PADDING - formatValue(maxValue).length * LABEL_CHARACTER_WIDTH;
   const dayScale = scaleLinear(
     [toDayNumber(firstPoint.date), toDayNumber(lastPoint.date)],
     [PADDING, plotRight],
   );
-  const valueScale = scaleLinear(
-    [Math.min(...values) - 1, Math.max(...values) + 1],
-    [HEIGHT - PADDING, PADDING],
-  );
+  const valueScale = scaleLinear([Math.min(...values) - 1, maxValue], [HEIGHT - PADDING, PADDING]);
   const getX = (point: ImportPoint): number => dayScale(toDayNumber(point.date));
-  const formatValue = (value: number): string => `${formatInteger(value)} ${unitName}`;
 
   return (
     <View
