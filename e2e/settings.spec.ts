@@ -74,7 +74,7 @@ test('deleting the account leaves nothing on the server or the phone', async ({ 
   await pressButton(page, 'Delete my account');
   await pressButton(page, 'Delete for good');
 
-  await page.getByText('Your account has been deleted').waitFor();
+  await page.getByText('Your account has been deleted').first().waitFor();
   const newSession = await createSession(member.email);
   expect((await newSession.get('/me')).body.code).toBe('onboarding_required');
   expect(await listMemberStorageKeys(page)).toEqual([]);

@@ -1,4 +1,4 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { onlineManager, useQueryClient } from '@tanstack/react-query';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { PropsWithChildren, ReactNode } from 'react';
@@ -27,18 +27,21 @@ function CrashFallback({ resetErrorBoundary }: FallbackProps): ReactNode {
   );
 }
 
-/**
- * Reports a render error and offers a restart, which remounts children. The restart clears the
- * query cache, because a cached response could cause the same error again. Queued logs are kept.
- */
+/** Reports a render error and offers a restart, which remounts children. */
 export function ErrorBoundary({ children }: PropsWithChildren): ReactNode {
   const { crashReporter } = useServices();
   const queryClient = useQueryClient();
+
+  /** A cached response could cause the same error again. Offline, logging needs the cache. */
+  function clearCachedResponses(): void {
+    if (onlineManager.isOnline()) queryClient.clear();
+  }
+
   return (
     <ReactErrorBoundary
       FallbackComponent={CrashFallback}
       onError={(error) => crashReporter.recordError(error)}
-      onReset={() => queryClient.clear()}
+      onReset={clearCachedResponses}
     >
       {children}
     </ReactErrorBoundary>

@@ -72,8 +72,8 @@ describe('Delete account', () => {
 describe('Sign out', () => {
   it('warns about an unsynced log', async () => {
     await renderScreen('LogWeight');
-    fireEvent.changeText(await screen.findByLabelText('Weight'), '81');
-    await pressButton(/^Save/);
+    fireEvent.changeText(await screen.findByLabelText('Weight in kg'), '81');
+    await pressButton('Save weight');
     await pressButton('Settings');
 
     await pressButton('Sign out');
