@@ -57,7 +57,7 @@ describe('Delete account', () => {
   it("erases the phone's data", async () => {
     const { memberStore } = await answerConfirmation('Delete for good', { 'DELETE /me': null });
 
-    await screen.findByText('Your account has been deleted');
+    await screen.findAllByText('Your account has been deleted');
     expect(memberStore.getAllKeys()).toEqual([]);
   });
 
