@@ -1,5 +1,6 @@
-import { Injectable } from '@nestjs/common';
+import { Inject, Injectable } from '@nestjs/common';
 import { secondsInHour } from 'date-fns/constants';
+import { CONFIG, type Config } from '../config/config.js';
 import { Database } from '../database/database.js';
 import { type Issue, ValidationError } from '../http/api-error.js';
 import { type RateLimit, RateLimiter } from '../rate-limit/rate-limiter.js';
@@ -48,6 +49,7 @@ export class ImportsService {
     private readonly database: Database,
     private readonly rateLimiter: RateLimiter,
     private readonly clock: Clock,
+    @Inject(CONFIG) private readonly config: Config,
   ) {}
 
   /** For an ambiguous file, a dry run returns the questions and an import throws ValidationError. */
@@ -88,7 +90,7 @@ export class ImportsService {
     const storedWeighIns = await this.repository.listWeighIns(userId);
     const loggedDates = new Set(await this.repository.listLoggedDates(userId));
     return {
-      weighIns: await selectNewWeighIns(rows, storedWeighIns, skippedRows),
+      weighIns: await selectNewWeighIns(rows, storedWeighIns, this.config.AUTH_SECRET, skippedRows),
       intakeDays: await selectNewIntakeDays(rows, loggedDates, skippedRows),
     };
   }

@@ -1,3 +1,4 @@
+import { createHmac } from 'node:crypto';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { weightKgSchema } from '../http/field-schemas.js';
 import type { WeighInRow } from '../weigh-ins/weigh-ins.table.js';
@@ -20,10 +21,17 @@ function buildMinuteKey({ takenAt, weightKg }: ImportedWeighIn): string {
   return `${Math.floor(takenAt.getTime() / millisecondsInMinute)} ${weightKg.toFixed(1)}`;
 }
 
+/** Identifies a row after an edit or deletion. It is hashed so that a tombstone reveals no weight. */
+function buildExternalId(statedTime: string, weightKg: number, hashKey: string): string {
+  const hash = createHmac('sha256', hashKey).update(`${statedTime}:${weightKg}`);
+  return `import:${hash.digest('base64url')}`;
+}
+
 /** Returns the valid weigh-ins of rows that are not among storedWeighIns. */
 export async function selectNewWeighIns(
   rows: TimedRow[],
   storedWeighIns: ImportedWeighIn[],
+  hashKey: string,
   skippedRows: SkippedRows,
 ): Promise<ImportedWeighIn[]> {
   const knownKeys = new Set<string | null>();
@@ -38,8 +46,7 @@ export async function selectNewWeighIns(
     for (const { weight, line, timestamp, instant, timeZone, localDate, statedTime } of batch) {
       if (!weight?.unit) continue;
       const weightKg = Number((weight.amount * KG_PER_UNIT[weight.unit]).toFixed(3));
-      // externalId identifies the row after the member edits or deletes its weigh-in.
-      const externalId = `import:${statedTime}:${weightKg}`;
+      const externalId = buildExternalId(statedTime, weightKg, hashKey);
       const weighIn = { weightKg, takenAt: instant, timeZone, localDate, externalId };
       const readingKey = timestamp.time ? buildMinuteKey(weighIn) : buildDayKey(weighIn);
 
