@@ -67,7 +67,7 @@ test('a week of flags is one list that is ignored at once', async ({ page, phone
   await pressButton(page, 'Ignore all');
   await pressButton(page, 'Ignore');
 
-  await expect(page.getByText('7 weigh-ins ignored')).toBeVisible();
+  await expect(page.getByText('7 weigh-ins ignored').first()).toBeVisible();
   expect((await member.get('/weigh-in-reviews')).body.items).toEqual([]);
 });
 

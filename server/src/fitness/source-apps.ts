@@ -17,7 +17,7 @@ export const SOURCE_ICONS = [
 ] as const;
 export type SourceIcon = (typeof SOURCE_ICONS)[number];
 
-export interface Source {
+interface Source {
   sourceApp: string;
   sourceIcon: SourceIcon;
 }

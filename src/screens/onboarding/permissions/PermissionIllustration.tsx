@@ -50,12 +50,12 @@ export function PermissionIllustration({
   return (
     <HeroPanel className="grow p-4">
       <Animated.View aria-hidden entering={FadeIn.duration(TRANSITION_MS)}>
-        <View className="self-center rounded-full bg-accent/10 p-5">
-          <View className="rounded-full bg-accent/15 p-5">
+        <View className="self-center rounded-full bg-white/40 p-5 dark:bg-white/5">
+          <View className="rounded-full bg-white/80 p-5 dark:bg-white/10">
             <View
               className={cn(
                 'size-24 items-center justify-center rounded-full',
-                isRefused ? 'bg-surface' : 'bg-accent',
+                isRefused ? 'bg-surface-secondary' : 'bg-accent',
               )}
             >
               <Icon
@@ -71,7 +71,7 @@ export function PermissionIllustration({
             icon={icons.example}
             title={t(`permissions.${step}.example`)}
             subtitle={t(`permissions.${step}.exampleDetail`)}
-            className="mx-2 mt-8 rounded-3xl bg-white py-3.5 dark:bg-white/10"
+            className="mx-2 mt-8 rounded-3xl bg-white/80 py-3.5 dark:bg-white/10"
           />
         )}
       </Animated.View>
