@@ -1,8 +1,7 @@
 import { Module } from '@nestjs/common';
 import { GoalsRepositoryModule } from '../goals/goals-repository.module.js';
 import { TargetsModule } from '../targets/targets.module.js';
-import { ResultCacheRepository } from './cache/result-cache.repository.js';
-import { ResultCacheService } from './cache/result-cache.service.js';
+import { ResultCacheModule } from './cache/result-cache.module.js';
 import { DailyLogsRepository } from './daily-logs.repository.js';
 import { ForecastContextService } from './forecast-context.service.js';
 import { ForecastController } from './forecast.controller.js';
@@ -11,17 +10,15 @@ import { SnapshotsRepository } from './snapshots/snapshots.repository.js';
 import { SnapshotsService } from './snapshots/snapshots.service.js';
 
 @Module({
-  imports: [GoalsRepositoryModule, TargetsModule],
+  imports: [GoalsRepositoryModule, ResultCacheModule, TargetsModule],
   controllers: [ForecastController],
   providers: [
     DailyLogsRepository,
     ForecastContextService,
     ForecastService,
-    ResultCacheRepository,
-    ResultCacheService,
     SnapshotsRepository,
     SnapshotsService,
   ],
-  exports: [DailyLogsRepository, ForecastContextService, ForecastService, ResultCacheService],
+  exports: [DailyLogsRepository, ForecastContextService, ForecastService, ResultCacheModule],
 })
 export class ForecastModule {}

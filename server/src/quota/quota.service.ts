@@ -9,6 +9,10 @@ import { resolveQuotaWeek } from './resolve-quota-week.js';
 
 const FREE_WEEKLY_LOG_LIMIT = 3;
 
+export function hasLogLimit(user: UserRow): boolean {
+  return user.plan === 'free';
+}
+
 @Injectable()
 export class QuotaService {
   constructor(
@@ -18,13 +22,13 @@ export class QuotaService {
 
   async getQuota(user: UserRow): Promise<Quota> {
     const { weekStart, used, chargedLogIds, resetsAt } = await this.getCurrentWeek(user);
-    const limit = user.plan === 'free' ? FREE_WEEKLY_LOG_LIMIT : null;
+    const limit = hasLogLimit(user) ? FREE_WEEKLY_LOG_LIMIT : null;
     return { weekStart, used, limit, resetsAt: resetsAt.toISOString(), chargedLogIds };
   }
 
   /** Call it in the transaction that saves the log: quota_exceeded then rolls the log back. */
   async chargeLog(user: UserRow, logId: string): Promise<void> {
-    if (user.plan === 'pro') return;
+    if (!hasLogLimit(user)) return;
     const week = await this.getCurrentWeek(user);
     if (!(await this.repository.incrementUsage(user.id, week, logId, FREE_WEEKLY_LOG_LIMIT))) {
       const message = `The free plan allows ${FREE_WEEKLY_LOG_LIMIT} logs a week`;

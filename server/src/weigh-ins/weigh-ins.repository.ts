@@ -1,10 +1,32 @@
+import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, isNull, type SQL } from 'drizzle-orm';
 import { Database } from '../database/database.js';
 import { isBeforeCursor } from '../database/is-before-cursor.js';
-import { requireRow } from '../database/require-row.js';
+import { createPlaceholders, definePreparedQuery } from '../database/prepared-query.js';
 import type { PageQuery } from '../http/pagination.js';
 import { type NewWeighInRow, type WeighInRow, weighIns } from './weigh-ins.table.js';
+
+const insertWeighInQuery = definePreparedQuery('insert_weigh_in', (client) =>
+  client
+    .insert(weighIns)
+    .values(
+      createPlaceholders(
+        'id',
+        'userId',
+        'weightKg',
+        'takenAt',
+        'timeZone',
+        'localDate',
+        'source',
+        'status',
+        'externalId',
+        'sourceApp',
+      ),
+    )
+    .onConflictDoNothing()
+    .returning(),
+);
 
 function matchWeighIn(userId: string, id: string): SQL | undefined {
   return and(eq(weighIns.userId, userId), eq(weighIns.id, id));
@@ -16,11 +38,8 @@ export class WeighInsRepository {
 
   /** Resolves to undefined when the id or externalId is already stored. */
   async insertWeighIn(weighIn: NewWeighInRow): Promise<WeighInRow | undefined> {
-    const [inserted] = await this.database.client
-      .insert(weighIns)
-      .values(weighIn)
-      .onConflictDoNothing()
-      .returning();
+    const defaults = { id: randomUUID(), status: 'accepted', externalId: null, sourceApp: null };
+    const [inserted] = await insertWeighInQuery(this.database, { ...defaults, ...weighIn });
     return inserted;
   }
 
@@ -48,12 +67,17 @@ export class WeighInsRepository {
       .limit(limit + 1);
   }
 
-  updateWeighIn(userId: string, id: string, changes: Partial<NewWeighInRow>): Promise<WeighInRow> {
-    return this.database.client
+  /** Resolves to undefined for a tombstone, which it leaves unchanged. */
+  async updateWeighIn(
+    userId: string,
+    id: string,
+    changes: Partial<NewWeighInRow>,
+  ): Promise<WeighInRow | undefined> {
+    const [updated] = await this.database.client
       .update(weighIns)
       .set(changes)
-      .where(matchWeighIn(userId, id))
-      .returning()
-      .then(requireRow);
+      .where(and(matchWeighIn(userId, id), isNull(weighIns.deletedAt)))
+      .returning();
+    return updated;
   }
 }

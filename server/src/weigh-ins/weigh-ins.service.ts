@@ -1,8 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database.js';
+import { ResultCacheService } from '../forecast/cache/result-cache.service.js';
 import { NotFoundError } from '../http/api-error.js';
 import { type Page, type PageQuery, toPage } from '../http/pagination.js';
-import { QuotaService } from '../quota/quota.service.js';
+import { hasLogLimit, QuotaService } from '../quota/quota.service.js';
 import { Clock } from '../time/clock.js';
 import { toLocalDate } from '../time/local-date.js';
 import { parseLogTime } from '../time/log-time.js';
@@ -21,6 +22,7 @@ export class WeighInsService {
   constructor(
     private readonly repository: WeighInsRepository,
     private readonly quota: QuotaService,
+    private readonly cache: ResultCacheService,
     private readonly database: Database,
     private readonly clock: Clock,
   ) {}
@@ -29,7 +31,7 @@ export class WeighInsService {
   createWeighIn(user: UserRow, body: CreateWeighIn): Promise<WeighIn> {
     const takenAt = parseLogTime(body.takenAt, this.clock.now(), 'takenAt');
     const timeZone = body.timeZone ?? user.timeZone;
-    return this.database.runInTransaction(async () => {
+    const saveWeighIn = async (): Promise<WeighIn> => {
       const inserted = await this.repository.insertWeighIn({
         id: body.id,
         userId: user.id,
@@ -39,10 +41,12 @@ export class WeighInsService {
         localDate: toLocalDate(takenAt, timeZone),
         source: 'manual',
       });
-      if (!inserted) return toWeighIn(await this.getRowOrTombstone(user, body.id));
+      if (!inserted) return this.getRepeatedWeighIn(user, body);
       await this.quota.chargeLog(user, body.id);
       return toWeighIn(inserted);
-    });
+    };
+    // Without a charge to the quota, the insert is the only write.
+    return hasLogLimit(user) ? this.database.runInTransaction(saveWeighIn) : saveWeighIn();
   }
 
   async listWeighIns(user: UserRow, query: PageQuery): Promise<Page<WeighIn>> {
@@ -64,13 +68,24 @@ export class WeighInsService {
       localDate: takenAt && toLocalDate(takenAt, stored.timeZone),
       editedAt: now,
     });
+    if (!updated) throw new NotFoundError('Weigh-in');
     return toWeighIn(updated);
   }
 
+  /** Erases the weight, from the tombstone and from cached results. */
   async deleteWeighIn(user: UserRow, id: string): Promise<void> {
     const stored = await this.getRowOrTombstone(user, id);
     if (stored.deletedAt) return;
-    await this.repository.updateWeighIn(user.id, id, { deletedAt: this.clock.now() });
+    await this.database.runInTransaction(async () => {
+      const deletedAt = this.clock.now();
+      await this.repository.updateWeighIn(user.id, id, { weightKg: 0, sourceApp: null, deletedAt });
+      await this.cache.deleteResults(user.id);
+    });
+  }
+
+  private async getRepeatedWeighIn(user: UserRow, body: CreateWeighIn): Promise<WeighIn> {
+    const stored = await this.getRowOrTombstone(user, body.id);
+    return toWeighIn(stored.deletedAt ? { ...stored, weightKg: body.weightKg } : stored);
   }
 
   private async getRow(user: UserRow, id: string): Promise<WeighInRow> {

@@ -34,4 +34,8 @@ export class ResultCacheService {
     await this.repository.upsertResult(key, result);
     return result;
   }
+
+  deleteResults(userId: string): Promise<void> {
+    return this.repository.deleteResults(userId);
+  }
 }
