@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
 import { Database } from '../database/database.js';
+import { definePreparedQuery } from '../database/prepared-query.js';
 import { requireRow } from '../database/require-row.js';
 import { users } from '../users/users.table.js';
 import {
@@ -17,28 +18,26 @@ interface IssuedToken {
   session: SessionRow;
 }
 
+const findPrincipalQuery = definePreparedQuery('find_principal', (client) =>
+  client
+    .select({ sessionId: sessions.id, account: accounts, user: users })
+    .from(sessions)
+    .innerJoin(accounts, eq(accounts.id, sessions.accountId))
+    .leftJoin(users, eq(users.authId, accounts.id))
+    .where(
+      and(
+        eq(sessions.id, sql.placeholder('sessionId')),
+        gt(sessions.expiresAt, sql.placeholder('now')),
+      ),
+    ),
+);
+
 @Injectable()
 export class SessionsRepository {
-  /** Prepared because it runs on every private request. */
-  private readonly principalQuery;
-
-  constructor(private readonly database: Database) {
-    this.principalQuery = database.client
-      .select({ sessionId: sessions.id, account: accounts, user: users })
-      .from(sessions)
-      .innerJoin(accounts, eq(accounts.id, sessions.accountId))
-      .leftJoin(users, eq(users.authId, accounts.id))
-      .where(
-        and(
-          eq(sessions.id, sql.placeholder('sessionId')),
-          gt(sessions.expiresAt, sql.placeholder('now')),
-        ),
-      )
-      .prepare('find_principal');
-  }
+  constructor(private readonly database: Database) {}
 
   async findPrincipal(sessionId: string, now: Date): Promise<Principal | undefined> {
-    const [principal] = await this.principalQuery.execute({ sessionId, now });
+    const [principal] = await findPrincipalQuery(this.database, { sessionId, now });
     return principal;
   }
 

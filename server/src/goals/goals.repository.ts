@@ -1,11 +1,19 @@
 import { Injectable } from '@nestjs/common';
-import { and, desc, eq, isNull } from 'drizzle-orm';
+import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import { Database } from '../database/database.js';
 import { isBeforeCursor } from '../database/is-before-cursor.js';
+import { definePreparedQuery } from '../database/prepared-query.js';
 import { requireRow } from '../database/require-row.js';
 import type { PageQuery } from '../http/pagination.js';
 import { users } from '../users/users.table.js';
 import { type GoalRow, goals, type NewGoalRow } from './goals.table.js';
+
+const findCurrentGoalQuery = definePreparedQuery('find_current_goal', (client) =>
+  client
+    .select()
+    .from(goals)
+    .where(and(eq(goals.userId, sql.placeholder('userId')), isNull(goals.replacedAt))),
+);
 
 @Injectable()
 export class GoalsRepository {
@@ -16,11 +24,7 @@ export class GoalsRepository {
   }
 
   getCurrentGoal(userId: string): Promise<GoalRow> {
-    return this.database.client
-      .select()
-      .from(goals)
-      .where(and(eq(goals.userId, userId), isNull(goals.replacedAt)))
-      .then(requireRow);
+    return findCurrentGoalQuery(this.database, { userId }).then(requireRow);
   }
 
   /** Locks the member until the transaction ends, so that replacements run one after another. */

@@ -15,8 +15,6 @@ import { toWeighIn } from '../weigh-ins/weigh-ins.dto.js';
 import type { HomeContent, Progress } from './home.dto.js';
 import { HomeRepository } from './home.repository.js';
 
-const MAX_DRAFT_COUNT = 10;
-
 @Injectable()
 export class HomeService {
   constructor(
@@ -51,7 +49,7 @@ export class HomeService {
     const [context, latestWeighIn, drafts, pendingReviewCount] = await Promise.all([
       this.contexts.loadContext(user),
       this.repository.findLatestWeighIn(user.id),
-      this.meals.listMeals(user, { status: 'draft', limit: MAX_DRAFT_COUNT }),
+      this.repository.listDraftMeals(user.id),
       this.repository.countPendingWeighIns(user.id),
     ]);
     const result = await this.forecasts.createForecast(user.id, context);
@@ -64,7 +62,7 @@ export class HomeService {
       adherence: computeAdherence(context.intakes, context.targets, context.today),
       today: summarizeDay(context, context.today),
       latestWeighIn: latestWeighIn ? toWeighIn(latestWeighIn) : null,
-      draftMeals: drafts.items,
+      draftMeals: await this.meals.loadMeals(user.id, drafts),
       pendingReviewCount,
     };
   }

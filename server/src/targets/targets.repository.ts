@@ -1,9 +1,19 @@
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, gte, lte, max, sql } from 'drizzle-orm';
 import { Database } from '../database/database.js';
+import { definePreparedQuery } from '../database/prepared-query.js';
 import { countDaysBetween } from '../forecast/engine/trend.js';
 import type { LocalDate } from '../time/local-date.js';
 import { type IntakeTargetRow, intakeTargets } from './targets.table.js';
+
+const listLatestTargetsQuery = definePreparedQuery('list_latest_targets', (client) =>
+  client
+    .select()
+    .from(intakeTargets)
+    .where(eq(intakeTargets.userId, sql.placeholder('userId')))
+    .orderBy(desc(intakeTargets.effectiveDate))
+    .limit(sql.placeholder('limit')),
+);
 
 @Injectable()
 export class TargetsRepository {
@@ -11,12 +21,7 @@ export class TargetsRepository {
 
   /** Lists the last limit targets, in date order. */
   async listLatestTargets(userId: string, limit: number): Promise<IntakeTargetRow[]> {
-    const rows = await this.database.client
-      .select()
-      .from(intakeTargets)
-      .where(eq(intakeTargets.userId, userId))
-      .orderBy(desc(intakeTargets.effectiveDate))
-      .limit(limit);
+    const rows = await listLatestTargetsQuery(this.database, { userId, limit });
     return rows.reverse();
   }
 

@@ -1,16 +1,37 @@
 import { Injectable } from '@nestjs/common';
 import { and, desc, eq, lt } from 'drizzle-orm';
 import { Database } from '../../database/database.js';
+import { createPlaceholders, definePreparedQuery } from '../../database/prepared-query.js';
 import type { LocalDate } from '../../time/local-date.js';
-import { forecastSnapshots, type NewSnapshotRow, type SnapshotRow } from './snapshots.table.js';
+import { forecastSnapshots, type SnapshotRow } from './snapshots.table.js';
+
+const insertSnapshotQuery = definePreparedQuery('insert_snapshot', (client) =>
+  client
+    .insert(forecastSnapshots)
+    .values(
+      createPlaceholders(
+        'userId',
+        'localDate',
+        'computedAt',
+        'tdeeKcal',
+        'trendKg',
+        'trendKgPerWeek',
+        'goalDate',
+        'successProbability',
+        'adherence',
+        'points',
+      ),
+    )
+    .onConflictDoNothing(),
+);
 
 @Injectable()
 export class SnapshotsRepository {
   constructor(private readonly database: Database) {}
 
   /** Has no effect when the local date already has a snapshot. */
-  async insertSnapshot(snapshot: NewSnapshotRow): Promise<void> {
-    await this.database.client.insert(forecastSnapshots).values(snapshot).onConflictDoNothing();
+  async insertSnapshot(snapshot: Omit<SnapshotRow, 'id'>): Promise<void> {
+    await insertSnapshotQuery(this.database, snapshot);
   }
 
   listSnapshots(userId: string, limit: number, beforeDate?: LocalDate): Promise<SnapshotRow[]> {
