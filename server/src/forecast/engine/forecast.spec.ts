@@ -32,6 +32,14 @@ describe('rate', () => {
     },
   );
 
+  it('gives a goal date after the first four days of a loss', () => {
+    const forecast = forecastPhases([{ dayCount: 4, kgPerWeek: -0.7 }], {
+      goal: { ...LOSE, targetWeightKg: 78 },
+    });
+
+    expect(forecast).toMatchObject({ status: 'on_track', isProvisional: true });
+  });
+
   it('follows 8 steady weeks after a stable year', () => {
     const forecast = forecastPhases([
       { dayCount: 365, kgPerWeek: 0 },

@@ -32,6 +32,13 @@ function limitToRecentSlope(kgPerDay: number, points: TrendPoint[]): number {
   return direction * clampValue(maxSpeed, 0, Math.abs(kgPerDay));
 }
 
+/** The odds grow linearly at first, so that a first week's progress already gives a goal date. */
+function computeMaturity(spanDays: number): number {
+  const spanRatio = spanDays / HALF_MATURITY_DAYS;
+  const odds = Math.max(spanRatio, spanRatio ** 3);
+  return odds / (1 + odds);
+}
+
 /** Estimates the pace of points, which are on consecutive days. */
 export function estimatePace(
   points: TrendPoint[],
@@ -53,7 +60,7 @@ export function estimatePace(
   const penalty = deviationPenalty * Math.max(weighInShare, 1 / 7) ** WEIGH_IN_SHARE_EXPONENT;
   const signalRatio = (persistence * slopeKgPerDay * spanDays) / (penalty * deviationKg ** 2);
   const consistency = signalRatio ** 2 / (1 + signalRatio ** 2);
-  const maturity = spanDays ** 3 / (spanDays ** 3 + HALF_MATURITY_DAYS ** 3);
+  const maturity = computeMaturity(spanDays);
   const kgPerDay = limitToRecentSlope(slopeKgPerDay * consistency * maturity, points);
   return { slopeKgPerDay, consistency, maturity, kgPerDay };
 }
