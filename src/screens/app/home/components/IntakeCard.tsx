@@ -12,12 +12,13 @@ import { CalorieGauge } from './CalorieGauge';
 export function IntakeCard(): ReactNode {
   const { t } = useTranslation();
   const { eaten, target } = useTodayIntake();
+  const areMacrosUnknown = eaten.kcal > 0 && MACROS.every(({ key }) => eaten[key] === 0);
   return (
     <Card className="flex-row items-center gap-5">
       <CalorieGauge eatenKcal={eaten.kcal} targetKcal={target.kcal} />
       <View className="flex-1 gap-2.5">
         {MACROS.map(({ key, colorClassName, trackClassName }) => {
-          const eatenGrams = eaten[key];
+          const eatenGrams = areMacrosUnknown ? null : eaten[key];
           const filledPercent = Math.min(100, (100 * (eatenGrams ?? 0)) / target[key]);
           return (
             <View key={key} accessible className="gap-1">
