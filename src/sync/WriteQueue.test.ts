@@ -111,6 +111,16 @@ describe('a refused write', () => {
     expect(queue.getEntries()).toMatchObject([{ status: 'failed', failureCode: 'future_date' }]);
   });
 
+  it('triggers a refresh', async () => {
+    const refreshQueries = jest.fn(async () => true);
+    const { logWeight } = startTestQueue({ errors: [REFUSAL], refreshQueries });
+
+    logWeight(80);
+    await advanceTime();
+
+    expect(refreshQueries).toHaveBeenCalledTimes(1);
+  });
+
   it('blocks later writes to its own record only', async () => {
     const { actions, logWeight, getSentWeights } = startTestQueue({ errors: [REFUSAL] });
 

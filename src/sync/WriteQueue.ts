@@ -89,14 +89,20 @@ export class WriteQueue {
     const signal = this.abortController?.signal;
     if (!signal || this.isFlushing || !this.dependencies.isOnline()) return;
     this.isFlushing = true;
+    let hasSentEntry = false;
     try {
       let entry = findNextEntry(this.entries);
-      while (entry && (await this.sendEntry(entry, signal))) entry = findNextEntry(this.entries);
+      while (entry && (await this.sendEntry(entry, signal))) {
+        hasSentEntry = true;
+        entry = findNextEntry(this.entries);
+      }
     } finally {
       this.isFlushing = false;
       this.scheduleRetry();
     }
-    if (!signal.aborted) await this.pruneAcknowledgedEntries(signal);
+    // A refusal also shows that the cache is stale, for example in the quota.
+    const isCacheStale = hasSentEntry || !this.entries.every(isUnsynced);
+    if (isCacheStale && !signal.aborted) await this.refreshAndPruneEntries(signal);
   }
 
   /** Resolves to whether the server acknowledged or refused the entry. */
@@ -127,9 +133,8 @@ export class WriteQueue {
     this.backoffMs = Math.min(this.backoffMs * 2, MAX_BACKOFF_MS);
   }
 
-  private async pruneAcknowledgedEntries(signal: AbortSignal): Promise<void> {
+  private async refreshAndPruneEntries(signal: AbortSignal): Promise<void> {
     const acknowledgedEntries = new Set(this.entries.filter((entry) => !isUnsynced(entry)));
-    if (acknowledgedEntries.size === 0) return;
     const isRefreshed = await this.dependencies.refreshQueries();
     if (!isRefreshed || signal.aborted) return;
     this.setEntries(this.entries.filter((entry) => !acknowledgedEntries.has(entry)));

@@ -56,7 +56,7 @@ export function startTestQueue({ store = createMemoryStore(), ...overrides } = {
     photoStorage,
     environment,
     /** Queues a new weigh-in and returns its record. */
-    logWeight(weightKg, options?) {
+    logWeight: (weightKg, options?) => {
       actions.createWeighIn({ weightKg, takenAt: NOW }, options);
       return queue.getEntries().at(-1).write.record;
     },
