@@ -21,7 +21,7 @@ function useAuthorizedSource(photoUrl: string | null | undefined): ImageSource |
   const { apiUrl } = useServices();
   const session = useSession();
   const headersQuery = useQuery({
-    queryKey: ['photoHeaders'],
+    queryKey: ['photoHeaders', photoUrl],
     queryFn: async () => ({ Authorization: `Bearer ${await session.getAccessToken()}` }),
     enabled: Boolean(photoUrl),
     // Offline, the image cache can serve the photo without a token.

@@ -7,7 +7,7 @@ import type { Log } from '@/sync/writeQueue.types';
 
 export type TabParamList = {
   Home: undefined;
-  Timeline: undefined;
+  Timeline: { view: 'days' | 'weeks' | 'forecasts' } | undefined;
   Coach: undefined;
   Fitness: undefined;
 };

@@ -8,20 +8,19 @@ import { View } from 'react-native';
 import { Button } from '@/components/Button';
 import { StatusChip } from '@/components/StatusChip';
 import { Text } from '@/components/Text';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { useToday } from '@/hooks/useToday';
 import { SheetLayout } from '@/layouts/Sheet.layout';
 import { formatRelativeDate, formatTime } from '@/lib/formatDate';
 import type { RootScreenProps } from '@/navigation/routes.types';
+import { getLogTime, type TimelineLog } from '@/sync/mergeQueuedLogs';
+import { useTimelineDays } from '@/sync/useTimelineDays';
 import { hasPhoto, LogPhoto } from './components/LogPhoto';
 import { LogQuantity } from './components/LogRow';
 import { MealContents } from './components/MealContents';
 import { getLogOrigin, getLogStatus } from './describeLog';
 import { useLogCommands } from './hooks/useLogCommands';
-import { useTimelineDays } from '@/sync/useTimelineDays';
-import { getLogTime, type TimelineLog } from '@/sync/mergeQueuedLogs';
 
-function LogActions({ log }: { log: TimelineLog }): ReactNode {
+function LogCommandButtons({ log }: { log: TimelineLog }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { editLog, deleteLog, repeatMeal } = useLogCommands();
@@ -70,7 +69,7 @@ export function LogDetailSheet({ route }: RootScreenProps<'LogDetail'>): ReactNo
   const log =
     days.flatMap(({ logs }) => logs).find(({ record }) => record.id === openedLog.record.id) ??
     openedLog;
-  const status = getLogStatus(log, useIsOnline());
+  const status = getLogStatus(log);
   const { localDate, timeZone } = log.record;
 
   return (
@@ -79,7 +78,7 @@ export function LogDetailSheet({ route }: RootScreenProps<'LogDetail'>): ReactNo
       accessory={
         status && <StatusChip label={t(`timeline.log.statuses.${status}`)} tone="warning" />
       }
-      footer={<LogActions log={log} />}
+      footer={<LogCommandButtons log={log} />}
     >
       {hasPhoto(log) && (
         <LogPhoto log={log} label={t('timeline.log.photo')} className="h-48 rounded-3xl" />

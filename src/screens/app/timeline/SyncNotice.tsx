@@ -30,7 +30,9 @@ export function SyncNotice(): ReactNode {
         iconTone="danger"
         title={t('timeline.sync.failed', { count: failedCount })}
         subtitle={t('timeline.sync.failedDetail')}
-        onPress={() => navigation.navigate('Tabs', { screen: 'Timeline' })}
+        onPress={() =>
+          navigation.navigate('Tabs', { screen: 'Timeline', params: { view: 'days' } })
+        }
       />
     );
   }

@@ -115,6 +115,16 @@ describe('a refused log', () => {
     return result;
   }
 
+  it("is reached from Home's notice, whichever view was open", async () => {
+    await renderRefusedRepeat();
+    await selectView('Weeks');
+    await selectView('Home');
+
+    await pressButton(/1 log needs attention/);
+
+    expect(await screen.findByText('Needs attention')).toBeOnTheScreen();
+  });
+
   it('is sent again on Retry', async () => {
     const { api } = await renderRefusedRepeat();
 

@@ -7,7 +7,10 @@ import { listEatenItems, type MergedDay } from '@/sync/mergeQueuedLogs';
 /** Returns the day's total against its target, or why the day is not counted. */
 export function describeIntake(day: MergedDay, today: LocalDate): string {
   const items = listEatenItems(day);
-  if (items.length === 0) return i18n.t('timeline.days.noMeals');
+  if (items.length === 0) {
+    const hasDraft = day.logs.some(({ record }) => record.status === 'draft');
+    return i18n.t(hasDraft ? 'timeline.days.onlyDrafts' : 'timeline.days.noMeals');
+  }
   const eatenKcal = sumKcal(items);
   if (!day.summary) return formatKcal(eatenKcal);
 

@@ -9,8 +9,8 @@ import ScanText from 'lucide-react-native/icons/scan-text';
 import Store from 'lucide-react-native/icons/store';
 import type { MealMethod } from '@/api/generated/client.schemas';
 import { i18n } from '@/locales/i18n';
-import type { Log } from '@/sync/writeQueue.types';
 import type { TimelineLog } from '@/sync/mergeQueuedLogs';
+import type { Log } from '@/sync/writeQueue.types';
 
 const MAX_TITLE_LENGTH = 48;
 
@@ -55,10 +55,11 @@ export function getLogOrigin(log: Log): string {
 }
 
 /** Returns null for a log that is stored and counted. */
-export function getLogStatus(log: TimelineLog, isOnline: boolean): LogStatus | null {
+export function getLogStatus(log: TimelineLog): LogStatus | null {
   const { status } = log.record;
   if (log.unsyncedEntry) {
-    if (log.photoId && !isOnline) return 'needsConnection';
+    const awaitsUpload = log.type === 'meal' && log.photoId && !log.record.photoUrl;
+    if (awaitsUpload) return 'needsConnection';
     return status === 'draft' ? 'waitingForEstimate' : 'unsynced';
   }
   if (status === 'pending_review') return 'needsReview';

@@ -7,8 +7,8 @@ import { Icon } from '@/components/Icon';
 import { Text } from '@/components/Text';
 import { useToday } from '@/hooks/useToday';
 import { formatRelativeDate } from '@/lib/formatDate';
-import { describeIntake } from '../describeIntake';
 import type { MergedDay } from '@/sync/mergeQueuedLogs';
+import { describeIntake } from '../describeIntake';
 
 export function DayHeader({ day }: { day: MergedDay }): ReactNode {
   const { t } = useTranslation();

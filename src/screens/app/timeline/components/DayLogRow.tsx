@@ -2,16 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '@/components/Text';
-import { useIsOnline } from '@/hooks/useIsOnline';
 import { formatTime } from '@/lib/formatDate';
-import { getLogOrigin, getLogStatus } from '../describeLog';
 import { getLogTime, type TimelineLog } from '@/sync/mergeQueuedLogs';
+import { getLogOrigin, getLogStatus } from '../describeLog';
 import { LogRow } from './LogRow';
 
 export function DayLogRow({ log }: { log: TimelineLog }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const status = getLogStatus(log, useIsOnline());
+  const status = getLogStatus(log);
 
   function openLog(): void {
     if (status === 'needsReview') navigation.navigate('WeighInReview');

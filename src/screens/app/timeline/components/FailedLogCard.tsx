@@ -8,10 +8,10 @@ import { Text } from '@/components/Text';
 import { useConfirmation } from '@/contexts/ConfirmationContext';
 import { useToday } from '@/hooks/useToday';
 import { formatRelativeDate } from '@/lib/formatDate';
+import type { FailedLog } from '@/sync/mergeQueuedLogs';
 import { useWriteQueue } from '@/sync/WriteQueueContext';
 import { describeFailure } from '../describeLog';
 import { useLogCommands } from '../hooks/useLogCommands';
-import type { FailedLog } from '@/sync/mergeQueuedLogs';
 import { LogRow } from './LogRow';
 
 export function FailedLogCard({ log }: { log: FailedLog }): ReactNode {

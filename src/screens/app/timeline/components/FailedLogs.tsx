@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Text } from '@/components/Text';
-import { usePendingWrites } from '@/sync/usePendingWrites';
 import { listFailedLogs } from '@/sync/mergeQueuedLogs';
+import { usePendingWrites } from '@/sync/usePendingWrites';
 import { FailedLogCard } from './FailedLogCard';
 
 /** Refused writes are listed above the days, so that one for an old day is not overlooked. */

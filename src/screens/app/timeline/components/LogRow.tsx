@@ -4,9 +4,9 @@ import { ListRow, type ListRowProps } from '@/components/ListRow';
 import { Quantity } from '@/components/Quantity';
 import { useUser } from '@/hooks/useHome';
 import { formatInteger, formatReadingValue } from '@/lib/formatNumber';
+import type { TimelineLog } from '@/sync/mergeQueuedLogs';
 import type { Log } from '@/sync/writeQueue.types';
 import { getLogIcon, getLogTitle } from '../describeLog';
-import type { TimelineLog } from '@/sync/mergeQueuedLogs';
 import { hasPhoto, LogPhoto } from './LogPhoto';
 
 interface LogRowProps extends Pick<

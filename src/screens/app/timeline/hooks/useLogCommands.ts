@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import type { Meal } from '@/api/generated/client.schemas';
 import { useServices } from '@/contexts/ServicesContext';
+import type { TimelineLog } from '@/sync/mergeQueuedLogs';
 import { UNDO_DELAY_MS, useLogActions } from '@/sync/useLogActions';
 import { useUndoToast } from '@/sync/useUndoToast';
-import type { TimelineLog } from '@/sync/mergeQueuedLogs';
 
 interface LogCommands {
   editLog: (log: TimelineLog) => void;
