@@ -1,7 +1,8 @@
 import { createApiClient } from '../../server/test/support/api-client';
 import { API_URL } from '../support/addresses';
 import { captureScreen } from '../support/captureScreen';
-import { openTab, postMeal, postWeighIn, pressButton } from '../support/logs';
+import { logWeight, openTab, postMeal, postWeighIn, pressButton } from '../support/logs';
+import { createConsentingMember, createMealSheet, TYPED_MEAL } from '../support/mealSheet';
 import { createMember, createSession, devConsole, getTimeDaysAgo } from '../support/members';
 import { expect, test } from '../support/test';
 
@@ -102,6 +103,35 @@ test('timeline with a refused log', async ({ page, phone }) => {
   await phone.setAirplaneMode(false);
   await page.getByRole('button', { name: '1 log needs attention' }).click();
   await captureScreen(page, 'timeline-failed');
+});
+
+test('timeline with pending logs', async ({ page, phone }) => {
+  const member = await createConsentingMember();
+  const sheet = createMealSheet(page);
+  await postMeal(member, 'Oatmeal and coffee', 455, { method: 'checkin', status: 'draft' });
+  await member.post('/health-sync', {
+    weighIns: [{ externalId: 'scale-1', weightKg: 75, takenAt: getTimeDaysAgo(0) }],
+  });
+  await phone.openApp(member);
+  await pressButton(page, 'Close');
+  await phone.setAirplaneMode(true);
+  await logWeight(page, '79.8');
+  await sheet.open();
+  await sheet.submitText(TYPED_MEAL);
+  await sheet.pressButton('Save for later');
+  await expect(sheet.locator).toBeHidden();
+  await sheet.open();
+  await sheet.selectMethod('Photo');
+  await sheet.pressButton('Take photo');
+  await sheet.pressButton('Save for later');
+
+  await openTab(page, 'Timeline');
+  await expect(page.getByText('Kept until')).toHaveCount(0);
+  await captureScreen(page, 'timeline-pending');
+  await pressButton(page, /Needs connection/);
+  await phone.setAirplaneMode(false);
+  await expect(page.getByRole('dialog')).toContainText('Grilled salmon');
+  await captureScreen(page, 'timeline-draft');
 });
 
 test('empty timeline', async ({ page, phone }) => {
