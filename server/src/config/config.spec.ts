@@ -17,6 +17,12 @@ describe('loadConfig', () => {
     expect(loadConfig({ ...requiredVariables, AI_BASE_URL: '' }).AI_BASE_URL).toBeUndefined();
   });
 
+  it('refuses a trusted proxy that is not an address', () => {
+    const environment = { ...requiredVariables, TRUSTED_PROXIES: '10.0.0.0/8, true' };
+
+    expect(() => loadConfig(environment)).toThrow('TRUSTED_PROXIES[1]');
+  });
+
   it('requires AI_MODEL when AI_BASE_URL is set', () => {
     const environment = { ...requiredVariables, AI_BASE_URL: 'http://localhost:11434/v1' };
 

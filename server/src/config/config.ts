@@ -1,19 +1,29 @@
 import { z } from 'zod';
+import { StartupError } from '../logging/startup-error.js';
 
 export const CONFIG = Symbol('CONFIG');
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/+$/, ''));
 
+const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], {
+  error: 'Must be an IP address or a CIDR range',
+});
+
 const variablesSchema = z.object({
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   PUBLIC_URL: httpUrlSchema.optional(),
-  TRUSTED_PROXIES: z.string().optional(),
+  TRUSTED_PROXIES: z
+    .string()
+    .transform((list) => list.split(',').map((address) => address.trim()))
+    .pipe(z.array(proxyAddressSchema))
+    .optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   AUTH_SECRET: z.string().min(32),
   CODE_REQUESTS_PER_CLIENT_PER_HOUR: z.coerce.number().int().min(1).default(30),
+  SMS_CODES_PER_COUNTRY_PER_HOUR: z.coerce.number().int().min(1).default(500),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string(),
   TELEPHONY_BASE_URL: httpUrlSchema.optional(),
@@ -69,6 +79,7 @@ const configSchema = variablesSchema.superRefine((config, context) => {
 export function loadConfig(environment: NodeJS.ProcessEnv): Config {
   const nonEmptyEntries = Object.entries(environment).filter(([, value]) => value !== '');
   const result = configSchema.safeParse(Object.fromEntries(nonEmptyEntries));
-  if (!result.success) throw new Error(`Invalid configuration:\n${z.prettifyError(result.error)}`);
+  if (!result.success)
+    throw new StartupError(`Invalid configuration:\n${z.prettifyError(result.error)}`);
   return result.data;
 }

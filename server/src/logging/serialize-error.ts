@@ -1,5 +1,8 @@
+import { StartupError } from './startup-error.js';
+
 interface SerializedError {
   type: string;
+  message?: string;
   code?: string;
   frames?: string[];
   cause?: SerializedError;
@@ -11,6 +14,7 @@ export function serializeError(error: unknown): SerializedError {
   const stackLines = (error.stack ?? '').replace(error.message, '').split('\n');
   return {
     type: error.constructor.name,
+    message: error instanceof StartupError ? error.message : undefined,
     code: 'code' in error ? String(error.code) : undefined,
     frames: stackLines.filter((line) => line.startsWith('    at ')).map((line) => line.trim()),
     cause: error.cause === undefined ? undefined : serializeError(error.cause),

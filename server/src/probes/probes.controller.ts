@@ -4,6 +4,7 @@ import { z } from 'zod';
 import { Public } from '../auth/access.decorator.js';
 import { RespondsWith } from '../http/responds-with.decorator.js';
 import { DatabaseIndicator } from './database.indicator.js';
+import { ShutdownIndicator } from './shutdown.indicator.js';
 
 const probeSchema = z.object({ status: z.string() }).meta({ id: 'Probe' });
 
@@ -12,6 +13,7 @@ export class ProbesController {
   constructor(
     private readonly health: HealthCheckService,
     private readonly databaseIndicator: DatabaseIndicator,
+    private readonly shutdownIndicator: ShutdownIndicator,
   ) {}
 
   @Get('livez')
@@ -25,6 +27,9 @@ export class ProbesController {
   @Public()
   @RespondsWith(HttpStatus.OK, probeSchema)
   checkReadiness(): Promise<HealthCheckResult> {
-    return this.health.check([() => this.databaseIndicator.checkConnection()]);
+    return this.health.check([
+      () => this.shutdownIndicator.checkRunning(),
+      () => this.databaseIndicator.checkConnection(),
+    ]);
   }
 }
