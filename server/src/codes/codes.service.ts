@@ -1,12 +1,11 @@
 import { createHmac, randomInt } from 'node:crypto';
 import { HttpStatus, Inject, Injectable, type OnApplicationBootstrap } from '@nestjs/common';
 import { addMinutes } from 'date-fns/addMinutes';
-import { secondsInHour } from 'date-fns/constants';
 import { CONFIG, type Config } from '../config/config.js';
 import { ApiError } from '../http/api-error.js';
 import { JobQueue } from '../jobs/job-queue.js';
-import { type RateLimit, RateLimiter } from '../rate-limit/rate-limiter.js';
 import { Clock } from '../time/clock.js';
+import { CodeLimiter } from './code-limiter.js';
 import { CodeSender, type Destination } from './code-sender.js';
 import { type CodeKey, CodesRepository } from './codes.repository.js';
 
@@ -14,37 +13,17 @@ const CODE_LENGTH = 6;
 const CODE_VALIDITY_MINUTES = 10;
 const MAX_ATTEMPTS_PER_CODE = 5;
 
-const REQUESTS_PER_DESTINATION: RateLimit = {
-  name: 'code-requests',
-  maxCount: 5,
-  windowSeconds: secondsInHour,
-};
-/** Counts across codes, so a resend grants no new guesses. Only a correct code resets it. */
-const ATTEMPTS_PER_DESTINATION: RateLimit = {
-  name: 'code-attempts',
-  maxCount: 10,
-  windowSeconds: 3 * secondsInHour,
-};
-
 /** One-time codes that prove control of an email address or phone number. */
 @Injectable()
 export class CodesService implements OnApplicationBootstrap {
-  private readonly requestsPerClient: RateLimit;
-
   constructor(
     private readonly repository: CodesRepository,
     private readonly sender: CodeSender,
-    private readonly rateLimiter: RateLimiter,
+    private readonly limiter: CodeLimiter,
     private readonly jobs: JobQueue,
     private readonly clock: Clock,
     @Inject(CONFIG) private readonly config: Config,
-  ) {
-    this.requestsPerClient = {
-      name: 'client-code-requests',
-      maxCount: config.CODE_REQUESTS_PER_CLIENT_PER_HOUR,
-      windowSeconds: secondsInHour,
-    };
-  }
+  ) {}
 
   async onApplicationBootstrap(): Promise<void> {
     await this.jobs.registerSchedule('delete-expired-codes', '5 * * * *', () =>
@@ -54,8 +33,7 @@ export class CodesService implements OnApplicationBootstrap {
 
   /** Sends a new code, which replaces any earlier one for the same purpose and destination. */
   async issueCode(purpose: string, destination: Destination, clientAddress: string): Promise<void> {
-    await this.rateLimiter.consume(this.requestsPerClient, clientAddress);
-    await this.rateLimiter.consume(REQUESTS_PER_DESTINATION, destination.address);
+    await this.limiter.countRequest(destination, clientAddress);
     const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
     await this.repository.upsertCode({
       ...this.buildKey(purpose, destination),
@@ -63,12 +41,16 @@ export class CodesService implements OnApplicationBootstrap {
       attemptCount: 0,
       expiresAt: addMinutes(this.clock.now(), CODE_VALIDITY_MINUTES),
     });
-    await this.sender.sendCode(destination, code, CODE_VALIDITY_MINUTES);
+    try {
+      await this.sender.sendCode(destination, code, CODE_VALIDITY_MINUTES);
+    } catch (error) {
+      await this.limiter.refundRequest(destination);
+      throw error;
+    }
   }
 
   /** Uses up the code, or throws code_expired or code_invalid. */
   async redeemCode(purpose: string, destination: Destination, code: string): Promise<void> {
-    await this.rateLimiter.consume(ATTEMPTS_PER_DESTINATION, destination.address);
     const key = this.buildKey(purpose, destination);
     const stored = await this.repository.incrementAttemptCount(key);
     if (
@@ -82,13 +64,13 @@ export class CodesService implements OnApplicationBootstrap {
         'No valid code exists; request a new one',
       );
     }
+    await this.limiter.countAttempt(destination);
     if (
       !(await this.repository.deleteMatchingCode(key, this.computeHash(destination.address, code)))
     ) {
       throw new ApiError(HttpStatus.BAD_REQUEST, 'code_invalid', 'code does not match');
     }
-    await this.rateLimiter.reset(ATTEMPTS_PER_DESTINATION, destination.address);
-    await this.rateLimiter.reset(REQUESTS_PER_DESTINATION, destination.address);
+    await this.limiter.resetDestination(destination);
   }
 
   private buildKey(purpose: string, destination: Destination): CodeKey {

@@ -46,6 +46,13 @@ export class RateLimiter {
     }
   }
 
+  /** Reverts one use that consume has counted. */
+  async refund(limit: RateLimit, subject: string): Promise<void> {
+    await this.counters.reward(this.buildKey(limit, subject), 1, {
+      customDuration: limit.windowSeconds,
+    });
+  }
+
   async reset(limit: RateLimit, subject: string): Promise<void> {
     await this.counters.delete(this.buildKey(limit, subject));
   }

@@ -1,13 +1,16 @@
 /** An HTTP client whose methods resolve to { status, headers, body } for any status. */
-export function createApiClient(apiUrl, accessToken?) {
+export function createApiClient(apiUrl, accessToken?, headers = {}) {
+  /** body is sent as JSON, unless it is a FormData. */
   async function sendRequest(method, path, body?) {
+    const hasJsonBody = body !== undefined && !(body instanceof FormData);
     const response = await fetch(apiUrl + path, {
       method,
       headers: {
         ...(accessToken && { authorization: `Bearer ${accessToken}` }),
-        ...(body !== undefined && { 'content-type': 'application/json' }),
+        ...(hasJsonBody && { 'content-type': 'application/json' }),
+        ...headers,
       },
-      body: JSON.stringify(body),
+      body: hasJsonBody ? JSON.stringify(body) : body,
     });
     const isJson = response.headers.get('content-type')?.includes('json');
     return {
@@ -18,6 +21,7 @@ export function createApiClient(apiUrl, accessToken?) {
   }
 
   return {
+    sendRequest,
     get: (path) => sendRequest('GET', path),
     post: (path, body?) => sendRequest('POST', path, body),
     put: (path, body) => sendRequest('PUT', path, body),
