@@ -13,6 +13,8 @@ x-server: &server
 services:
   database:
     image: postgres:15.18
+    # The default verbosity logs the values of a failed row.
+    command: [postgres, -c, log_error_verbosity=terse]
     restart: unless-stopped
     environment:
       POSTGRES_USER: trendward
