@@ -1,9 +1,8 @@
 function createProject(platform) {
-  // With lazy imports, a test that renders the app loads only the screens that it visits.
   const babelTransform = [
     'babel-jest',
     {
-      presets: [['babel-preset-expo', { lazyImports: true }]],
+      presets: ['babel-preset-expo'],
       caller: { name: 'metro', bundler: 'metro', platform },
     },
   ];
@@ -20,6 +19,7 @@ function createProject(platform) {
     },
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/mockNativeModules.js'],
+    // The preset does not transform .mjs files, which d3 ships.
     transform: { '\\.[jt]sx?$': babelTransform, '\\.mjs$': babelTransform },
     transformIgnorePatterns: [
       '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|heroui-native|uniwind|@gorhom|@shopify/flash-list|d3-|internmap))',
@@ -31,6 +31,5 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
-  // With an empty cache, the first test of a file also compiles the modules that it loads.
-  testTimeout: 300_000,
+  testTimeout: 90_000,
 };

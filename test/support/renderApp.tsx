@@ -7,7 +7,7 @@ import { createTestServices } from './createTestServices';
 import { mockApi } from './mockApi';
 
 // The default of one second is too short for the first render of the whole app.
-configure({ asyncUtilTimeout: 15_000 });
+configure({ asyncUtilTimeout: 30_000 });
 
 // The garbage collection timers of queries would keep Jest running for five minutes.
 timeoutManager.setTimeoutProvider({
