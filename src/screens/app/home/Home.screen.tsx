@@ -6,6 +6,7 @@ import { getGetHomeQueryKey } from '@/api/generated/client';
 import { Notice } from '@/components/Notice';
 import { useHome } from '@/hooks/useHome';
 import { TabScreenLayout } from '@/layouts/Screen.layout';
+import { useHealthConnection } from '../fitness/hooks/useHealthConnection';
 import { InsightCard } from '../forecast/components/InsightCard';
 import { ReviewNotice } from '../review/ReviewNotice';
 import { SyncNotice } from '../timeline/SyncNotice';
@@ -22,14 +23,17 @@ import { QuotaRow } from './components/QuotaRow';
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
+  const { requestSync } = useHealthConnection();
   const { goal, forecast, insight, adherence, draftMeals } = useHome();
   const isInsightUrgent = insight?.tone === 'warning' || insight?.tone === 'caution';
 
+  function refreshHome(): Promise<void> {
+    void requestSync();
+    return queryClient.refetchQueries({ queryKey: getGetHomeQueryKey() });
+  }
+
   return (
-    <TabScreenLayout
-      title={t('common.appName')}
-      onRefresh={() => queryClient.refetchQueries({ queryKey: getGetHomeQueryKey() })}
-    >
+    <TabScreenLayout title={t('common.appName')} onRefresh={refreshHome}>
       <SyncNotice />
       <ReviewNotice />
       {goal.status === 'reached' && <GoalReachedCard />}
