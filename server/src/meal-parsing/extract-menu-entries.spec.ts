@@ -41,7 +41,7 @@ describe('extractMenuEntries', () => {
   it.each([
     ['a heading', buildLine('DESSERTS')],
     ['a description', buildLine('with basil and cream')],
-    ['a line with low confidence', buildLine('Ham', { confidence: 30 })],
+    ['a line with low confidence', buildLine('Ham', { confidence: 65 })],
   ])('omits %s', (_name, line) => {
     expect(extractMenuEntries([line])).toEqual([]);
   });

@@ -1,6 +1,9 @@
 import type { TextLine } from '../ocr/text-recognizer.js';
 
-const MIN_CONFIDENCE = 55;
+/** Below this, the catalog's tolerance for typing errors turns OCR noise into foods. */
+const MIN_CONFIDENCE = 70;
+/** The dots that lead to a price lower the confidence of their line. */
+const MIN_CONFIDENCE_WITH_PRICE = 55;
 const MAX_NAME_LENGTH = 80;
 const PRICE_PATTERN = /[$£€]\s?\d+(?:[.,]\d\d?)?|\b\d{1,3}[.,]\d\d\b|\b\d{1,3}(?:[.,]\d)?\s?€?$/g;
 const KCAL_PATTERN = /\b((?:\d,?)?\d{1,3})\s?(?:k?cals?|calories)\b/i;
@@ -12,6 +15,10 @@ export interface MenuEntry {
   name: string;
   hasPrice: boolean;
   printedKcal: number | null;
+}
+
+function isLegible({ text, confidence }: TextLine): boolean {
+  return confidence >= (text.match(PRICE_PATTERN) ? MIN_CONFIDENCE_WITH_PRICE : MIN_CONFIDENCE);
 }
 
 function hasWord({ text }: TextLine): boolean {
@@ -55,7 +62,6 @@ function canBeDish({ name, hasPrice }: MenuEntry): boolean {
 
 /** Returns the rows of a menu that can be dishes, once for each name. */
 export function extractMenuEntries(lines: TextLine[]): MenuEntry[] {
-  const legibleLines = lines.filter((line) => line.confidence >= MIN_CONFIDENCE);
-  const entries = joinRows(legibleLines).map(parseRow).filter(canBeDish);
+  const entries = joinRows(lines.filter(isLegible)).map(parseRow).filter(canBeDish);
   return [...new Map(entries.map((entry) => [entry.name.toLowerCase(), entry])).values()];
 }
