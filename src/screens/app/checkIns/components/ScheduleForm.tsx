@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CheckInChannel, type CheckInSchedule } from '@/api/generated/client.schemas';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { ErrorText } from '@/components/ErrorText';
 import { FormTextField } from '@/components/fields/FormTextField';
 import { SegmentedControl } from '@/components/SegmentedControl';
 import { Text } from '@/components/Text';
@@ -26,7 +27,7 @@ export function ScheduleForm({ schedule, onCodeSent }: ScheduleFormProps): React
   const navigation = useNavigation();
   const confirmDiscard = useDiscardConfirmation();
   const { form, isSubmitting, submitForm } = useScheduleForm(schedule, onCodeSent);
-  const { isDirty, dirtyFields } = form.formState;
+  const { isDirty, dirtyFields, errors } = form.formState;
   const needsCode = !schedule?.isVerified || dirtyFields.phone;
   const channelOptions = Object.values(CheckInChannel).map((value) => ({
     value,
@@ -37,16 +38,19 @@ export function ScheduleForm({ schedule, onCodeSent }: ScheduleFormProps): React
     void confirmDiscard().then((isConfirmed) => isConfirmed && navigation.dispatch(data.action));
   });
 
-  const submitButton = (isDirty || needsCode) && (
-    <Button
-      label={t(needsCode ? 'signIn.sendCode' : 'common.save')}
-      isLoading={isSubmitting}
-      onPress={submitForm}
-    />
+  const footer = (isDirty || needsCode) && (
+    <>
+      <ErrorText message={errors.root?.message} className="text-center" />
+      <Button
+        label={t(needsCode ? 'signIn.sendCode' : 'common.save')}
+        isLoading={isSubmitting}
+        onPress={submitForm}
+      />
+    </>
   );
 
   return (
-    <StackScreenLayout title={t('checkIns.title')} footer={submitButton}>
+    <StackScreenLayout title={t('checkIns.title')} footer={footer}>
       <ScheduleStatus schedule={schedule} />
       <FormProvider {...form}>
         <Card>

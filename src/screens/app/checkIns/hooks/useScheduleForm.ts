@@ -1,13 +1,12 @@
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { getErrorIssues } from '@/api/errors';
+import { describeError, getErrorIssues } from '@/api/errors';
 import { useRequestCheckInCode, useSaveCheckInSchedule } from '@/api/generated/client';
 import type { CheckInSchedule } from '@/api/generated/client.schemas';
 import { useUser } from '@/hooks/useHome';
 import { useShowToast } from '@/hooks/useShowToast';
 import { ISO_WEEKDAYS } from '@/lib/weekdays';
 import { useScheduleCache } from './useScheduleCache';
-import { useShowError } from './useShowError';
 
 type ScheduleFields = Pick<CheckInSchedule, 'channel' | 'phone' | 'times' | 'days'>;
 
@@ -29,13 +28,16 @@ export function useScheduleForm(
   const { t } = useTranslation();
   const user = useUser();
   const showToast = useShowToast();
-  const showError = useShowError();
   const cacheSchedule = useScheduleCache();
   const form = useForm<ScheduleFields>({
     values: schedule
       ? pickFields(schedule)
       : { channel: 'sms', phone: user.phone ?? '', times: ['08:00'], days: ISO_WEEKDAYS },
   });
+
+  function showError(error: unknown): void {
+    form.setError('root', { message: describeError(error) });
+  }
 
   const codeRequest = useRequestCheckInCode({
     mutation: { onSuccess: onCodeSent, onError: showError },
@@ -58,6 +60,7 @@ export function useScheduleForm(
 
   function submitForm(): void {
     const fields = form.getValues();
+    form.clearErrors();
     if (fields.days.length === 0) form.setError('days', { message: t('checkIns.days.required') });
     else save.mutate({ data: { ...fields, active: schedule?.active } });
   }

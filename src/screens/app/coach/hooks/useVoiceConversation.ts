@@ -35,9 +35,10 @@ export function useVoiceConversation(sendMessage: Outbox['sendMessage']): VoiceC
     dictation.start();
   }
 
-  const resumeListening = useEffectEvent(startListening);
-  useEffect(() => resumeListening(), []);
+  const startFirstTurn = useEffectEvent(dictation.start);
+  useEffect(() => startFirstTurn(), []);
 
+  const resumeListening = useEffectEvent(startListening);
   useEffect(() => {
     if (answer === undefined) return undefined;
     let isInterrupted = false;
