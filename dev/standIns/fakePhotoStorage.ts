@@ -7,7 +7,7 @@ export function createFakePhotoStorage(store: KeyValueStore): PhotoStorage {
     savePhoto: (photoId, sourceUri) => store.set(photoId, sourceUri),
     findPhotoUri: (photoId) => store.getString(photoId) ?? null,
     deletePhoto: (photoId) => store.remove(photoId),
-    deleteAllPhotos: () => store.clearAll(),
+    clearImageCache: () => Promise.resolve(),
     createFormPart: async (uri) => (await fetch(uri)).blob(),
   };
 }

@@ -1,3 +1,4 @@
+import { saveEntries } from '@/sync/queueStorage';
 import { buildTokens } from '../../test/support/builders';
 import { createTestServices } from '../../test/support/createTestServices';
 import { buildErrorResponse, mockApi, NO_RESPONSE } from '../../test/support/mockApi';
@@ -96,6 +97,21 @@ it("erases the member's store at sign-out, including late writes", async () => {
   store.set('late', 'value');
 
   expect(store.getAllKeys()).toEqual([]);
+});
+
+it("deletes only the member's own queued photos at sign-out", async () => {
+  const {
+    session,
+    services: { photoStorage },
+  } = startSession(NEW_TOKENS);
+  photoStorage.savePhoto('own', 'file:///own.jpg');
+  photoStorage.savePhoto('other', 'file:///other.jpg');
+  saveEntries(session.getMember().store, [{ status: 'pending', write: { photoId: 'own' } }]);
+
+  await session.signOut();
+
+  expect(photoStorage.findPhotoUri('own')).toBeNull();
+  expect(photoStorage.findPhotoUri('other')).toBe('file:///other.jpg');
 });
 
 it('ignores tokens that survived a reinstall', () => {

@@ -7,6 +7,7 @@ import {
   setActiveAccountId,
 } from '@/lib/memberStore';
 import type { Services } from '@/services/services.types';
+import { deleteQueuedPhotos } from '@/sync/queueStorage';
 import { getErrorStatus } from './errors';
 import { refreshSession, revokeSession } from './generated/client';
 import type { Tokens } from './generated/client.schemas';
@@ -58,9 +59,10 @@ export class Session {
   async signOut(): Promise<void> {
     const { member } = this;
     await revokeSession({ timeout: REVOCATION_TIMEOUT_MS }).catch(() => undefined);
+    if (member) deleteQueuedPhotos(member.store, this.services.photoStorage);
     member?.store.erase();
     this.services.files.deleteCachedFiles();
-    void this.services.photoStorage.deleteAllPhotos();
+    void this.services.photoStorage.clearImageCache();
     this.endSession();
   }
 

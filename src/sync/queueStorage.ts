@@ -1,3 +1,4 @@
+import type { PhotoStorage } from '@/services/photoStorage/photoStorage.types';
 import type { KeyValueStore } from '@/services/storage/storage.types';
 import type { QueueEntry } from './writeQueue.types';
 
@@ -27,4 +28,11 @@ export function loadEntries(store: KeyValueStore): QueueEntry[] {
 export function saveEntries(store: KeyValueStore, entries: QueueEntry[]): void {
   const storedQueue: StoredQueue = { formatVersion: FORMAT_VERSION, entries };
   store.set(STORAGE_KEY, JSON.stringify(storedQueue));
+}
+
+/** Deletes the photos of the queue in store. photoStorage can also hold another member's. */
+export function deleteQueuedPhotos(store: KeyValueStore, photoStorage: PhotoStorage): void {
+  for (const { write } of loadEntries(store)) {
+    if (write.photoId) photoStorage.deletePhoto(write.photoId);
+  }
 }

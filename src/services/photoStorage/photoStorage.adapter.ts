@@ -1,4 +1,5 @@
 import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import type { PhotoStorage } from './photoStorage.types';
 
 export function createPhotoStorageAdapter(): PhotoStorage {
@@ -18,8 +19,8 @@ export function createPhotoStorageAdapter(): PhotoStorage {
       const file = getFile(photoId);
       if (file.exists) file.delete();
     },
-    deleteAllPhotos() {
-      if (directory.exists) directory.delete();
+    async clearImageCache() {
+      await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
     },
     async createFormPart(uri) {
       // React Native's FormData streams a file from this descriptor; the API types expect a Blob.

@@ -5,7 +5,8 @@ export interface PhotoStorage {
   /** Returns null when the photo does not exist. The URI can change when the app is updated. */
   findPhotoUri(photoId: string): string | null;
   deletePhoto(photoId: string): void;
-  deleteAllPhotos(): void;
+  /** Deletes the cached copies of photos that were downloaded from the server. */
+  clearImageCache(): Promise<void>;
   /** Returns the FormData value that uploads the JPEG at uri. */
   createFormPart(uri: string): Promise<Blob>;
 }
