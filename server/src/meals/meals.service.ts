@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database.js';
+import { ResultCacheService } from '../forecast/cache/result-cache.service.js';
 import { NotFoundError, ValidationError } from '../http/api-error.js';
 import { type Page, toPage } from '../http/pagination.js';
 import { PhotoStore } from '../media/photo-store.js';
@@ -43,6 +44,7 @@ export class MealsService {
     private readonly repository: MealsRepository,
     private readonly quota: QuotaService,
     private readonly photoStore: PhotoStore,
+    private readonly cache: ResultCacheService,
     private readonly database: Database,
     private readonly clock: Clock,
   ) {}
@@ -127,7 +129,7 @@ export class MealsService {
     });
   }
 
-  /** The tombstone keeps none of the meal's content. */
+  /** Neither the tombstone nor a cached result keeps the meal's content. */
   deleteMeal(user: UserRow, id: string): Promise<void> {
     return this.database.runInTransaction(async () => {
       const stored = await this.getRowOrTombstone(user, id);
@@ -140,6 +142,7 @@ export class MealsService {
         totalKcal: 0,
         deletedAt: this.clock.now(),
       });
+      await this.cache.deleteResults(user.id);
     });
   }
 

@@ -88,6 +88,9 @@ export class PhotoStore implements OnApplicationBootstrap {
   /** Also works after the member's rows have been deleted. */
   async deleteAllPhotos(userId: string): Promise<void> {
     await this.disk.deleteAll(userId);
+    // S3 reports a refused deletion with status 200, and flydrive does not read that report.
+    const [remainingFile] = (await this.disk.listAll(userId)).objects;
+    if (remainingFile) throw new Error('deleteAll left files in the photo store');
     await this.repository.deleteAllPhotos(userId);
   }
 
