@@ -43,3 +43,9 @@ div[style*='overflow']:has([role='dialog']) {
 textarea {
   field-sizing: content;
 }
+
+/* Reanimated's web runtime pins a toast to page coordinates after its entering animation. */
+div:has(> .toast__root) {
+  inset: 0 0 auto !important;
+  width: auto !important;
+}

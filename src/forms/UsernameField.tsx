@@ -1,6 +1,6 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useCheckUsername } from '@/api/generated/client';
 import { FormTextField } from '@/components/fields/FormTextField';
@@ -15,12 +15,13 @@ const MAX_INPUT_LENGTH = 30;
 
 export function UsernameField(inputProps: TextInputProps): ReactNode {
   const { t } = useTranslation();
+  const { defaultValues } = useFormState<ProfileValues>();
   const username = useWatch<ProfileValues, 'username'>({ name: 'username' }).trim();
   const isTyping = useDebouncedValue(username, CHECK_DELAY_MS) !== username;
   const reasonCode = useCheckUsername(username, {
     query: { enabled: username !== '' && !isTyping },
   }).data?.reasonCode;
-  const isAvailable = reasonCode === null;
+  const isAvailable = reasonCode === null && username !== defaultValues?.username;
 
   return (
     <FormTextField

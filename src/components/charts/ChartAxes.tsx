@@ -8,6 +8,7 @@ import { ChartLabel } from './ChartLabel';
 import { type ChartScales, listDateTicks } from './chartScales';
 
 const LABEL_HALF_WIDTH = 21;
+const MIN_TICK_SPACING = 70;
 
 function chooseTickFormat(ticks: LocalDate[]): Intl.DateTimeFormatOptions {
   if (ticks.every((date) => date.endsWith('-01'))) return { month: 'short' };
@@ -20,7 +21,7 @@ export function ChartAxes({ scales, today }: { scales: ChartScales; today: Local
   const { plot, weightScale, getX } = scales;
   const todayX = getX(today);
   const todayLabelX = Math.max(todayX, LABEL_HALF_WIDTH);
-  const dateTicks = listDateTicks(scales, 4);
+  const dateTicks = listDateTicks(scales, Math.floor(plot.right / MIN_TICK_SPACING));
   const tickFormat = chooseTickFormat(dateTicks);
   const visibleTicks = dateTicks.filter(
     (date) =>
