@@ -25,9 +25,12 @@ export function summarizeWeek(
   const averageWeightKg = computeAverageWeight(days);
   const previousWeightKg = computeAverageWeight(filterWeekDays(allDays, addDays(weekStart, -7)));
   const intakesKcal = days.filter(({ isComplete }) => isComplete).map(({ eaten }) => eaten.kcal);
-  const elapsedDays = days
-    .filter(({ date }) => date <= today)
-    .map((day) => ({ ...day, kcal: day.eaten.kcal, targetKcal: day.target.kcal }));
+  const lastElapsedDay = days.findLast(({ date }) => date <= today);
+  const adherenceDays = allDays.map((day) => ({
+    ...day,
+    kcal: day.eaten.kcal,
+    targetKcal: day.target.kcal,
+  }));
 
   return {
     weekStart,
@@ -38,8 +41,7 @@ export function summarizeWeek(
         : roundKg(averageWeightKg - previousWeightKg),
     averageIntakeKcal: intakesKcal.length > 0 ? Math.round(mean(intakesKcal)) : null,
     completeDayCount: intakesKcal.length,
-    adherence:
-      elapsedDays.length > 0 ? scoreAdherence(elapsedDays, elapsedDays.length, today).score : 0,
+    adherence: lastElapsedDay ? scoreAdherence(adherenceDays, lastElapsedDay.date, today).score : 0,
     days,
   };
 }

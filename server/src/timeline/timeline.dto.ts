@@ -33,7 +33,7 @@ const timelineWeekSchema = z
     weightChangeKg: z.number().nullable().describe("From the previous week's averageWeightKg"),
     averageIntakeKcal: z.number().nullable().describe('The mean of the complete days'),
     completeDayCount: z.int(),
-    adherence: z.number(),
+    adherence: z.number().describe('Of the 7 days up to Sunday, or up to today in this week'),
     days: z.array(daySummarySchema).describe('Monday to Sunday'),
   })
   .meta({ id: 'TimelineWeek' });

@@ -9,5 +9,6 @@ import { TimelineService } from './timeline.service.js';
   imports: [DaysModule, MealsModule],
   controllers: [TimelineController],
   providers: [TimelineRepository, TimelineService],
+  exports: [TimelineService],
 })
 export class TimelineModule {}

@@ -121,14 +121,14 @@ describe('GET /timeline/weeks', () => {
     });
   });
 
-  it("scores the current week's adherence on the days so far", async () => {
+  it("scores the current week's adherence on the last seven days", async () => {
     const user = await createUser();
     const targetKcal = (await getDay(user, '2027-01-06')).target.kcal;
 
-    for (const date of ['2027-01-04', '2027-01-05', '2027-01-06'])
+    for (const date of ['2026-12-30', '2026-12-31', '2027-01-04', '2027-01-06'])
       await logMeal(user, date, targetKcal);
 
-    expect((await getWeek(user, '2027-01-04')).adherence).toBe(1);
+    expect((await getWeek(user, '2027-01-04')).adherence).toBeCloseTo((3 / 7 + 1) / 2);
   });
 
   it('pages through every logged week once', async () => {

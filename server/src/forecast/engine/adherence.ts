@@ -19,20 +19,21 @@ interface AdherenceDay {
   targetKcal: number;
 }
 
-/** Scores a period of dayCount days, of which days must include all that have a meal. */
+/** Scores the seven days that end with toDate. days must include all of them that have a meal. */
 export function scoreAdherence(
   days: AdherenceDay[],
-  dayCount: number,
+  toDate: LocalDate,
   today: LocalDate,
 ): Adherence {
+  const fromDate = addDays(toDate, 1 - WINDOW_DAYS);
   const loggedDays = days
-    .filter(({ mealCount }) => mealCount > 0)
+    .filter(({ date, mealCount }) => mealCount > 0 && date >= fromDate && date <= toDate)
     .map(({ date, kcal, targetKcal }) => ({ date, deviation: (kcal - targetKcal) / targetKcal }));
   const judgedDays = loggedDays.filter(({ date, deviation }) => date < today || deviation >= 0);
   const onTargetDays = judgedDays.filter(
     ({ deviation }) => Math.abs(deviation) <= TARGET_TOLERANCE,
   );
-  const loggedShare = loggedDays.length / dayCount;
+  const loggedShare = loggedDays.length / WINDOW_DAYS;
   return {
     score:
       judgedDays.length === 0
@@ -50,9 +51,6 @@ export function computeAdherence(
   targets: TargetHistory,
   today: LocalDate,
 ): Adherence {
-  const fromDate = addDays(today, 1 - WINDOW_DAYS);
-  const days = intakes
-    .filter(({ date }) => date >= fromDate && date <= today)
-    .map((day) => ({ ...day, targetKcal: getDayTarget(targets, day.date).kcal }));
-  return scoreAdherence(days, WINDOW_DAYS, today);
+  const days = intakes.map((day) => ({ ...day, targetKcal: getDayTarget(targets, day.date).kcal }));
+  return scoreAdherence(days, today, today);
 }
