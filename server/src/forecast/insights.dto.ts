@@ -37,6 +37,9 @@ export const insightSchema = z
       .extend({ code: z.enum(['stale_weigh_ins']), dayCount: z.int() })
       .meta({ id: 'StaleWeighInsInsight' }),
     baseSchema
+      .extend({ code: z.enum(['resumed_weigh_ins']), gapDays: z.int() })
+      .meta({ id: 'ResumedWeighInsInsight' }),
+    baseSchema
       .extend({ code: z.enum(['water_spike']), riseKg: z.number(), trendChangeKg: z.number() })
       .meta({ id: 'WaterSpikeInsight' }),
     adviceSchema

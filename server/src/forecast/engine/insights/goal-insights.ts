@@ -16,6 +16,8 @@ import {
 const RANGE_LOOKAHEAD_DAYS = 28;
 const PROGRESS_WINDOW_DAYS = 28;
 const MIN_PROGRESS_KG = 0.5;
+/** A smaller daily change is within the error of a meal log. */
+const MIN_CATCH_UP_KCAL = 50;
 
 function measureTrendChange({ segment, startKg }: Projection): {
   changeKg: number;
@@ -40,7 +42,7 @@ function computeCatchUpKcal({ goal, projection }: InsightContext, targetDate: Lo
     toDailyKcal(maxWeeklyProgressKg - weeklyProgressKg) / ADJUSTMENT_STEP_KCAL,
   );
   const kcal = Math.min(
-    (shortfallKg * KCAL_PER_KG) / targetDay,
+    Math.max(MIN_CATCH_UP_KCAL, (shortfallKg * KCAL_PER_KG) / targetDay),
     maxStepCount * ADJUSTMENT_STEP_KCAL,
   );
   return direction * Math.max(0, kcal);

@@ -79,6 +79,26 @@ describe('insights from weigh-ins', () => {
     });
   });
 
+  it('reports a three-week gap instead of advising on its pace', () => {
+    const weighIns = buildWeighIns([
+      [35, -0.5],
+      [21, 0.4],
+      [7, -0.5],
+    ]).toSpliced(36, 21);
+
+    const { insights } = runEngine(buildForecastInput({ weighIns, goal: LOSE }));
+
+    expect(insights).toEqual([{ code: 'resumed_weigh_ins', tone: 'neutral', gapDays: 22 }]);
+  });
+
+  it('still advises a member who always weighs in three weeks apart', () => {
+    const weighIns = buildWeighIns([[63, 0.3]]).filter((_weighIn, day) => day % 21 === 0);
+
+    const { insights } = runEngine(buildForecastInput({ weighIns, goal: LOSE }));
+
+    expect(insights[0].code).toBe('not_on_track');
+  });
+
   it('explains a 1.5 kg spike as water and stays on schedule', () => {
     const weighIns = buildWeighIns([...STEADY_LOSS, [1, 1.5 * 7]]);
     const goal = { ...LOSE, targetWeightKg: 79, targetDate: addDays(TODAY, 30) };
@@ -138,6 +158,12 @@ describe('a member who is behind schedule', () => {
       adjustmentKcal: -120,
       restoresTargetDate: true,
     });
+  });
+
+  it('gets a change of at least 50 kcal for a delay of one day', () => {
+    const { delayDays } = getAdvice(70);
+
+    expect(getAdvice(70 + delayDays - 1)).toMatchObject({ delayDays: 1, adjustmentKcal: -50 });
   });
 
   it('is not advised to lose over 1% a week', () => {

@@ -6,6 +6,7 @@ import {
   detectPaceChange,
   detectPlateau,
   detectRapidLoss,
+  detectResumedWeighIns,
   detectStaleWeighIns,
   detectWaterSpike,
 } from './weight-insights.js';
@@ -21,6 +22,7 @@ const CODES_BY_IMPORTANCE: Insight['code'][] = [
   'intake_below_usual',
   'stale_weigh_ins',
   'water_spike',
+  'resumed_weigh_ins',
   'pace_reversing',
   'plateau',
   'pace_slowing',
@@ -40,6 +42,9 @@ function detectProgressInsights(context: InsightContext): (Insight | null)[] {
   const rapidLoss = detectRapidLoss(context);
   if (rapidLoss || forecast.status === 'reached') return [rapidLoss];
   if (goal.type === 'maintain') return [assessMaintenance(context)];
+  // After a long gap the pace describes the gap, so it is no basis for advice on present intake.
+  const resumption = forecast.status === 'on_track' ? null : detectResumedWeighIns(context);
+  if (resumption) return [resumption];
   return [
     detectPlateau(context) ?? detectPaceChange(context) ?? assessProgress(context),
     detectScheduleDelay(context),

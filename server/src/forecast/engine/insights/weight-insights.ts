@@ -1,3 +1,4 @@
+import { median } from 'simple-statistics';
 import type { Insight } from '../../insights.dto.js';
 import { toDailyKcal } from '../energy.js';
 import { getGoalDirection } from '../goal-progress.js';
@@ -8,6 +9,7 @@ import { measureSpike, removeSpikes } from '../spikes.js';
 import { type InsightContext, suggestCorrection, toSafeAdjustment } from './insight-context.js';
 
 const STALE_AFTER_DAYS = 7;
+const MIN_LONG_GAP_DAYS = 14;
 const RECENT_DAYS = 21;
 const EARLIER_DAYS = 42;
 const PLATEAU_DAYS = 28;
@@ -20,6 +22,21 @@ const MIN_Z_SCORE = 2;
 export function detectStaleWeighIns({ projection }: InsightContext): Insight | null {
   if (projection.elapsedDays <= STALE_AFTER_DAYS) return null;
   return { code: 'stale_weigh_ins', tone: 'neutral', dayCount: projection.elapsedDays };
+}
+
+/** Reports a long gap that ended within RECENT_DAYS, unless the member always weighs in rarely. */
+export function detectResumedWeighIns({ projection }: InsightContext): Insight | null {
+  const { segment } = projection;
+  const weighInDays = segment.flatMap(({ weightKg }, day) => (weightKg === null ? [] : day));
+  const gaps = weighInDays
+    .map((endDay, index) => ({ endDay, dayCount: endDay - (weighInDays[index - 1] ?? endDay) }))
+    .slice(1);
+  const longGap = gaps.findLast(
+    ({ endDay, dayCount }) =>
+      dayCount >= MIN_LONG_GAP_DAYS && endDay >= segment.length - RECENT_DAYS,
+  );
+  if (!longGap || median(gaps.map(({ dayCount }) => dayCount)) > STALE_AFTER_DAYS) return null;
+  return { code: 'resumed_weigh_ins', tone: 'neutral', gapDays: longGap.dayCount };
 }
 
 export function detectWaterSpike({ projection }: InsightContext): Insight | null {

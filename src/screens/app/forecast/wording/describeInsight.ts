@@ -64,6 +64,12 @@ export function describeInsight(
         evidence: t('stale_weigh_ins.evidence'),
         nextStep: t('stale_weigh_ins.nextStep'),
       };
+    case 'resumed_weigh_ins':
+      return {
+        title: t('resumed_weigh_ins.title'),
+        evidence: t('resumed_weigh_ins.evidence', { count: insight.gapDays }),
+        nextStep: t('resumed_weigh_ins.nextStep'),
+      };
     case 'water_spike':
       return {
         title: t('water_spike.title'),
@@ -93,11 +99,16 @@ export function describeInsight(
         }),
         nextStep: describeAdjustment(insight),
       };
-    case 'outside_range':
     case 'leaving_range':
       return {
-        title: t(`range.${insight.code}`),
-        evidence: t('range.evidence', {
+        title: t('leaving_range.title'),
+        evidence: t('leaving_range.evidence'),
+        nextStep: describeAdjustment(insight),
+      };
+    case 'outside_range':
+      return {
+        title: t('outside_range.title'),
+        evidence: t('outside_range.evidence', {
           offset: formatOffset(insight.offsetKg, unit),
           pace: formatPace(insight.kgPerWeek, unit),
         }),
