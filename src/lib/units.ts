@@ -18,6 +18,12 @@ export function convertToKg(weight: number, unit: WeightUnit): number {
   return roundTo(unit === 'kg' ? weight : weight * KG_PER_LB, 3);
 }
 
+/** Subtracts the weights as they are displayed in unit, so that the three figures add up. */
+export function computeDisplayedChangeKg(fromKg: number, toKg: number, unit: WeightUnit): number {
+  const change = roundTo(convertFromKg(toKg, unit), 1) - roundTo(convertFromKg(fromKg, unit), 1);
+  return convertToKg(change, unit);
+}
+
 export function convertToCm(feet: number, inches: number): number {
   return roundTo((feet * INCHES_PER_FOOT + inches) * CM_PER_INCH, 2);
 }

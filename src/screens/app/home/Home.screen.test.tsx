@@ -45,6 +45,16 @@ it.each([
     'Try about 150 kcal less a day.',
   ],
   [
+    'that a forecast without recent weigh-ins is out of date',
+    { insight: { code: 'stale_weigh_ins', tone: 'neutral', dayCount: 21 } },
+    'Out of date',
+  ],
+  [
+    'no pace for a level line that misses the goal',
+    { forecast: buildForecast({ status: 'not_on_track', goalDate: null, trendKgPerWeek: 0 }) },
+    /no steady pace yet/,
+  ],
+  [
     'that the pace is capped',
     { goal: buildGoal({ isPaceCapped: true }) },
     /fastest safe pace, which gets you there on March 14/,

@@ -2,8 +2,9 @@ import type { CurrentGoal, Forecast, WeightUnit } from '@/api/generated/client.s
 import type { LocalDate } from '@/lib/dates';
 import { formatDate } from '@/lib/formatDate';
 import { formatGoalWeight, formatWeight } from '@/lib/formatNumber';
+import { computeDisplayedChangeKg } from '@/lib/units';
 import { i18n } from '@/locales/i18n';
-import { formatOffset, formatPace } from './formatFigures';
+import { formatOffset, formatPace, isLevelPace } from './formatFigures';
 
 /** Three lines that read as one statement, such as "At this pace you reach 78 kg on", "11 March". */
 interface ForecastDescription {
@@ -21,9 +22,11 @@ export function describeForecast(
   const { status, goalDate, trendKg } = forecast;
   const goalWeight = formatGoalWeight(goal.targetWeightKg, unit);
   const trend = formatWeight(trendKg, unit);
+  // The forecast discounts an uneven pace, so its line can be level while the trend moves.
+  const hasPace = status !== 'not_on_track' || !isLevelPace(forecast.trendKgPerWeek);
   const detail = i18n.t('forecast.headline.detail', {
     trend,
-    pace: formatPace(forecast.trendKgPerWeek, unit),
+    pace: hasPace ? formatPace(forecast.trendKgPerWeek, unit) : i18n.t('forecast.pace.none'),
   });
 
   if (goalDate) {
@@ -53,7 +56,7 @@ export function describeForecast(
       value:
         status === 'in_range'
           ? i18n.t('forecast.headline.inRange')
-          : formatOffset(trendKg - goal.targetWeightKg, unit),
+          : formatOffset(computeDisplayedChangeKg(goal.targetWeightKg, trendKg, unit), unit),
       detail,
     };
   }

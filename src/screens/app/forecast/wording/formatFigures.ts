@@ -22,8 +22,12 @@ export function formatHorizon({ type, date }: ProbabilityHorizon, today: LocalDa
   return i18n.t(`forecast.chance.${type}`, { date: formatDate(date, today) });
 }
 
+export function isLevelPace(kgPerWeek: number): boolean {
+  return Math.abs(kgPerWeek) < LEVEL_PACE_KG_PER_WEEK;
+}
+
 export function formatPace(kgPerWeek: number, unit: WeightUnit): string {
-  if (Math.abs(kgPerWeek) < LEVEL_PACE_KG_PER_WEEK) return i18n.t('forecast.pace.level');
+  if (isLevelPace(kgPerWeek)) return i18n.t('forecast.pace.level');
   const weight = formatWeight(Math.abs(kgPerWeek), unit, unit === 'kg' ? 2 : 1);
   return i18n.t(kgPerWeek < 0 ? 'forecast.pace.down' : 'forecast.pace.up', { weight });
 }

@@ -6,6 +6,7 @@ import { Statistic } from '@/components/Statistic';
 import { useHome } from '@/hooks/useHome';
 import { useToday } from '@/hooks/useToday';
 import { formatInteger, formatWeightValue } from '@/lib/formatNumber';
+import { computeDisplayedChangeKg } from '@/lib/units';
 import { formatHorizon, formatProbability } from '../../forecast/wording/formatFigures';
 
 export function ForecastStatistics({ forecast }: { forecast: Forecast }): ReactNode {
@@ -13,9 +14,8 @@ export function ForecastStatistics({ forecast }: { forecast: Forecast }): ReactN
   const { goal, user } = useHome();
   const today = useToday();
   const isReached = forecast.status === 'reached';
-  const distanceKg = Math.abs(
-    forecast.trendKg - (isReached ? goal.startWeightKg : goal.targetWeightKg),
-  );
+  const referenceKg = isReached ? goal.startWeightKg : goal.targetWeightKg;
+  const distanceKg = Math.abs(computeDisplayedChangeKg(referenceKg, forecast.trendKg, user.unit));
   const remainingLabel = t(goal.type === 'maintain' ? 'home.fromGoal' : 'home.toGo');
   const percentUnit = t('common.units.percent');
 

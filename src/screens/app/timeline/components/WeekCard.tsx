@@ -11,7 +11,7 @@ import { useToday } from '@/hooks/useToday';
 import { countDaysBetween, type LocalDate } from '@/lib/dates';
 import { formatDate } from '@/lib/formatDate';
 import { formatInteger, formatWeight, formatWeightValue } from '@/lib/formatNumber';
-import { convertFromKg } from '@/lib/units';
+import { computeDisplayedChangeKg, convertFromKg, roundTo } from '@/lib/units';
 import { i18n } from '@/locales/i18n';
 import { getDirection } from '../getDirection';
 import { WeekIntakeChart } from './WeekIntakeChart';
@@ -39,8 +39,10 @@ function describeWeightChange(
 ): string | null {
   if (averageWeightKg === null) return i18n.t('timeline.weeks.noWeighIns');
   if (weightChangeKg === null) return null;
-  const amount = formatWeight(Math.abs(weightChangeKg), unit);
-  return i18n.t(`timeline.weeks.change.${getDirection(convertFromKg(weightChangeKg, unit))}`, {
+  const previousKg = roundTo(averageWeightKg - weightChangeKg, 2);
+  const changeKg = computeDisplayedChangeKg(previousKg, averageWeightKg, unit);
+  const amount = formatWeight(Math.abs(changeKg), unit);
+  return i18n.t(`timeline.weeks.change.${getDirection(convertFromKg(changeKg, unit))}`, {
     amount,
   });
 }
