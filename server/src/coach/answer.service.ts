@@ -6,6 +6,7 @@ import { HomeService } from '../home/home.service.js';
 import { LanguageModelClient } from '../language-model/language-model.client.js';
 import { MealsService } from '../meals/meals.service.js';
 import { addDays } from '../time/local-date.js';
+import { TimelineService } from '../timeline/timeline.service.js';
 import type { UserRow } from '../users/users.table.js';
 import { type Answer, type CoachContext, RECENT_DAY_COUNT } from './coach-context.js';
 import type { CoachMessageRow } from './coach.table.js';
@@ -16,6 +17,7 @@ import { buildModelRequest } from './model/build-model-request.js';
 import { findSafetyAnswer, isUnsafeAdvice } from './safety/safety-rules.js';
 
 const RECENT_MEAL_COUNT = 20;
+const RECENT_WEEK_COUNT = 3;
 
 /** Answers from the safety rules, otherwise the language model, otherwise by computation. */
 @Injectable()
@@ -23,6 +25,7 @@ export class AnswerService {
   constructor(
     private readonly home: HomeService,
     private readonly days: DaysService,
+    private readonly timeline: TimelineService,
     private readonly forecasts: ForecastService,
     private readonly meals: MealsService,
     private readonly foods: FoodsService,
@@ -71,6 +74,8 @@ export class AnswerService {
       parseFoods: (text) => this.foods.parseMealText(user.id, text),
       listRecentDays: () =>
         this.days.listDaySummaries(user, addDays(date, -RECENT_DAY_COUNT), addDays(date, -1)),
+      listRecentWeeks: async () =>
+        (await this.timeline.listWeeks(user, { limit: RECENT_WEEK_COUNT })).items,
       listRecentMeals: async () =>
         (await this.meals.listMeals(user, { status: 'saved', limit: RECENT_MEAL_COUNT })).items,
       getForecastDetail: () => this.forecasts.getForecastDetail(user),

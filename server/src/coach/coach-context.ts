@@ -3,6 +3,7 @@ import type { ParsedMealItem } from '../foods/foods.dto.js';
 import type { ForecastDetail } from '../forecast/forecast.dto.js';
 import type { Progress } from '../home/home.dto.js';
 import type { Meal } from '../meals/meals.dto.js';
+import type { TimelineWeek } from '../timeline/timeline.dto.js';
 import type { UserRow } from '../users/users.table.js';
 import type { Utterance } from './language/parse-utterance.js';
 
@@ -13,6 +14,8 @@ export interface CoachContext extends Progress, Pick<UserRow, 'unit' | 'sex' | '
   parseFoods(text: string): Promise<ParsedMealItem[]>;
   /** Lists the RECENT_DAY_COUNT days before today, oldest first. */
   listRecentDays(): Promise<DaySummary[]>;
+  /** Lists the Timeline's latest weeks, newest first. */
+  listRecentWeeks(): Promise<TimelineWeek[]>;
   /** Lists the latest saved meals, newest first. */
   listRecentMeals(): Promise<Meal[]>;
   getForecastDetail(): Promise<ForecastDetail>;

@@ -22,6 +22,7 @@ import { answerSuggestions } from './suggestions.js';
 import { answerTargets } from './targets.js';
 import { answerUnknownIntent } from './unknown-intent.js';
 import { answerUntrackedTopic } from './untracked-topic.js';
+import { answerWeeklyChange } from './weekly-change.js';
 import { answerWeightJump } from './weight-jump.js';
 import { answerWeightStall } from './weight-stall.js';
 
@@ -29,6 +30,7 @@ import { answerWeightStall } from './weight-stall.js';
 const INTENT_HANDLERS: IntentHandler[] = [
   answerSmallTalk,
   answerUntrackedTopic,
+  answerWeeklyChange,
   answerWeightStall,
   answerWeightJump,
   answerAppAction,

@@ -151,6 +151,16 @@ describe('weight', () => {
     expect(await getAnswer(poundUser, 'why did my weight jump')).toContain('**2.2 lb above**');
   });
 
+  it('rounds a trend of 90.35 kg up, and its distance to the goal with it', async () => {
+    const heavierUser = await createUser({ weightKg: 90.35 });
+    await heavierUser.post(
+      '/weigh-ins',
+      buildWeighIn({ weightKg: 90.35, takenAt: '2027-01-05T07:00:00Z' }),
+    );
+
+    expect(await getAnswer(heavierUser, 'how am i doing')).toMatch(/15\.4 kg to go.*90\.4 kg/s);
+  });
+
   it('asks for another weigh-in before there is a forecast', async () => {
     expect(await getAnswer(await createUser(), 'am I on track')).toContain('Add another weigh-in');
   });

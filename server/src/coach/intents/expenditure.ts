@@ -23,7 +23,7 @@ export async function answerExpenditure(
       ? `learned from your weigh-ins and ${basis.completeDayCount} logged days.`
       : 'going by your size, age and activity until you have a week of full logs.',
     !context.forecast?.isProvisional &&
-      `Your scale and logs suggest you eat about ${formatKcal(basis.recentIntakeKcal)}.`,
+      `Your ${basis.recentCompleteDayCount > 0 ? 'scale and logs suggest' : 'scale suggests'} you eat about ${formatKcal(basis.recentIntakeKcal)}.`,
     target,
   );
 }

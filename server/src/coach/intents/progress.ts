@@ -5,6 +5,8 @@ import { createPhrasePattern } from '../language/create-phrase-pattern.js';
 import type { Utterance } from '../language/parse-utterance.js';
 import { describeNextStep } from '../wording/describe-next-step.js';
 import {
+  computeDisplayedChangeKg,
+  formatChange,
   formatDate,
   formatPace,
   formatWeight,
@@ -12,7 +14,6 @@ import {
   joinSentences,
 } from '../wording/format-values.js';
 
-const MIN_REPORTED_CHANGE_KG = 0.1;
 const PROGRESS = createPhrasePattern(
   'progress\\w*|(on|off) (track|course|schedule|pace|target)|(i|im) (\\w+ )?(behind|ahead)|goals?|target (weight|date)',
   '(?<!weather )forecast|trend\\w*|projection|predict\\w+|many more (days|weeks|months)|pace|my (rate|results)|chances?|odds|probability|how likely',
@@ -37,7 +38,7 @@ export function isAboutProgress(text: string): boolean {
 function describeOutlook({ status, goalDate, trendKg }: Forecast, context: CoachContext): string {
   const { goal, unit, today } = context;
   const target = formatWeight(goal.targetWeightKg, unit);
-  const distance = formatWeight(goal.targetWeightKg - trendKg, unit);
+  const distance = formatWeight(computeDisplayedChangeKg(trendKg, goal.targetWeightKg, unit), unit);
   if (status === 'reached') return `You've **reached your goal** of ${target}. Well done!`;
   if (status === 'in_range') return `You're **within your range** around ${target}.`;
   if (status === 'out_of_range') {
@@ -69,7 +70,7 @@ export function answerProgress({ text }: Utterance, context: CoachContext): stri
   if (!forecast || forecast.needsAnotherDay) {
     return `Your goal is **${formatWeight(goal.targetWeightKg, unit)}**. ${NO_FORECAST_ANSWER}`;
   }
-  const changeKg = forecast.trendKg - goal.startWeightKg;
+  const changeKg = computeDisplayedChangeKg(goal.startWeightKg, forecast.trendKg, unit);
   const outlook = joinSentences(
     describeOutlook(forecast, context),
     forecast.status !== 'reached' && describeChance(forecast, context),
@@ -77,8 +78,7 @@ export function answerProgress({ text }: Utterance, context: CoachContext): stri
   );
   const trend = joinSentences(
     `Your trend is **${formatWeight(forecast.trendKg, unit)}** and ${formatPace(forecast.trendKgPerWeek, unit)}.`,
-    Math.abs(changeKg) >= MIN_REPORTED_CHANGE_KG &&
-      `You're ${changeKg < 0 ? 'down' : 'up'} ${formatWeight(changeKg, unit)} since you set this goal.`,
+    changeKg !== 0 && `You're ${formatChange(changeKg, unit)} since you set this goal.`,
   );
   const asksForTrend =
     /\b(lost|losing|gained|gaining|weigh|trend|pace|rate|current)\b/.test(text) &&

@@ -4,6 +4,7 @@ import { createPhrasePattern } from '../language/create-phrase-pattern.js';
 import type { Utterance } from '../language/parse-utterance.js';
 import { describeNextStep } from '../wording/describe-next-step.js';
 import {
+  formatChange,
   formatKcal,
   formatPace,
   isSteady,
@@ -30,6 +31,12 @@ function describeCause(forecast: Forecast, { goal, insight, unit }: CoachContext
   const expenditure = `the ${formatKcal(tdeeKcal)} you burn a day`;
   if (isProvisional) {
     return `It's too early to tell: water can hide real change for a week or two. So far your trend is **${pace}**.`;
+  }
+  if (insight?.code === 'resumed_weigh_ins') {
+    return `It's too early to tell: your trend still reflects your ${insight.gapDays} days between weigh-ins.`;
+  }
+  if (insight?.code === 'uneven_progress') {
+    return `You're still moving: your trend is **${formatChange(insight.changeKg, unit)} in ${insight.dayCount} days**. Your pace has been uneven in recent weeks, so your forecast is still cautious.`;
   }
   if (insight?.code === 'plateau' || isSteady(trendKgPerWeek)) {
     return `Your trend has been **about flat**, which means you're eating close to ${expenditure}.`;

@@ -6,6 +6,9 @@ export function describeNextStep({ insight }: CoachContext): string | undefined 
   if (insight?.code === 'stale_weigh_ins') {
     return `Your last weigh-in was ${insight.dayCount} days ago, so a new one would bring this up to date.`;
   }
+  if (insight?.code === 'resumed_weigh_ins' || insight?.code === 'uneven_progress') {
+    return 'Keep to your routine and weigh in often, and your forecast will find your pace.';
+  }
   if (insight?.code === 'weekend_pattern') {
     return `Your weekends run about ${formatKcal(insight.differenceKcal)} a day higher. A weekend allowance in Settings plans for that.`;
   }

@@ -1,10 +1,12 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
+import { roundToDecimals } from '../../forecast/engine/numbers.js';
 import type { LocalDate } from '../../time/local-date.js';
-import { fromKilograms, type WeightUnit } from '../../units/weight-units.js';
+import { fromKilograms, toKilograms, type WeightUnit } from '../../units/weight-units.js';
 import type { Nutrient } from '../language/nutrient-mentions.js';
 
-const STEADY_KG_PER_WEEK = 0.05;
+/** The app shows a slower pace as level. */
+const STEADY_KG_PER_WEEK = 0.025;
 
 export const NUTRIENT_NAMES = {
   kcal: 'calories',
@@ -57,7 +59,19 @@ export function formatAmount(nutrient: Nutrient, value: number): string {
 
 /** Formats the magnitude of weightKg. */
 export function formatWeight(weightKg: number, unit: WeightUnit, decimalCount = 1): string {
-  return `${Number(Math.abs(fromKilograms(weightKg, unit)).toFixed(decimalCount))} ${unit}`;
+  return `${roundToDecimals(Math.abs(fromKilograms(weightKg, unit)), decimalCount)} ${unit}`;
+}
+
+/** Subtracts the weights as they are displayed in unit, so that the three figures add up. */
+export function computeDisplayedChangeKg(fromKg: number, toKg: number, unit: WeightUnit): number {
+  const roundWeight = (weightKg: number): number =>
+    roundToDecimals(fromKilograms(weightKg, unit), 1);
+  return toKilograms(roundWeight(toKg) - roundWeight(fromKg), unit);
+}
+
+/** Returns "down 1.2 kg" or "up 1.2 kg". */
+export function formatChange(changeKg: number, unit: WeightUnit, decimalCount = 1): string {
+  return `${changeKg < 0 ? 'down' : 'up'} ${formatWeight(changeKg, unit, decimalCount)}`;
 }
 
 export function isSteady(kgPerWeek: number): boolean {
@@ -66,9 +80,8 @@ export function isSteady(kgPerWeek: number): boolean {
 
 /** Completes "Your trend is …". */
 export function formatPace(kgPerWeek: number, unit: WeightUnit): string {
-  if (isSteady(kgPerWeek)) return 'holding steady';
-  const weight = formatWeight(kgPerWeek, unit, unit === 'kg' ? 2 : 1);
-  return `going ${kgPerWeek < 0 ? 'down' : 'up'} ${weight} a week`;
+  if (isSteady(kgPerWeek)) return 'showing no steady rise or fall';
+  return `going ${formatChange(kgPerWeek, unit, unit === 'kg' ? 2 : 1)} a week`;
 }
 
 export function formatDate(date: LocalDate, today: LocalDate): string {
