@@ -1,8 +1,8 @@
-import { parse } from 'csv-parse/sync';
 import { toCamelCase } from 'drizzle-orm/casing';
-import { strFromU8, unzipSync } from 'fflate';
+import { strFromU8 } from 'fflate';
 import { describe, expect, it, vi } from 'vitest';
 import { buildMeal, buildMealItem, buildWeighIn } from '../../test/support/builders.js';
+import { downloadArchive } from '../../test/support/export.js';
 import { listCascadingTables } from '../../test/support/member-tables.js';
 import { uploadPhoto } from '../../test/support/photos.js';
 import { startTestServer } from '../../test/support/test-server.js';
@@ -11,17 +11,6 @@ import { ExportLogsRepository } from './export-logs.repository.js';
 import { UNEXPORTED_TABLES } from './records-json.js';
 
 const { app, apiUrl, createUser, queryRows } = await startTestServer();
-
-async function downloadArchive(user) {
-  const files = unzipSync((await user.get('/export')).body);
-  const readCsv = (name) => parse(strFromU8(files[name]), { columns: true, bom: true });
-  return {
-    files,
-    records: JSON.parse(strFromU8(files['records.json'])),
-    weighInRows: readCsv('weigh-ins.csv'),
-    mealRows: readCsv('meals.csv'),
-  };
-}
 
 async function listReadings(user) {
   const { items } = (await user.get('/weigh-ins')).body;
