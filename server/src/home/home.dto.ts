@@ -40,5 +40,10 @@ export type Home = z.infer<typeof homeSchema>;
 
 export type HomeContent = Omit<Home, 'user' | 'capabilities'>;
 
-/** The part of Home that changes only with users.inputVersion or the local date. */
-export type Progress = Omit<HomeContent, 'quota' | 'expectedRange'>;
+/** The part of Home that is cached. Every charge to the quota also changes users.inputVersion. */
+export const progressSchema = homeSchema.omit({
+  user: true,
+  capabilities: true,
+  expectedRange: true,
+});
+export type Progress = z.infer<typeof progressSchema>;

@@ -12,7 +12,7 @@ import { Clock } from '../time/clock.js';
 import type { UserRow } from '../users/users.table.js';
 import { computeExpectedRange } from '../weigh-ins/expected-range.js';
 import { toWeighIn } from '../weigh-ins/weigh-ins.dto.js';
-import type { HomeContent, Progress } from './home.dto.js';
+import { type HomeContent, type Progress, progressSchema } from './home.dto.js';
 import { HomeRepository } from './home.repository.js';
 
 @Injectable()
@@ -29,14 +29,15 @@ export class HomeService {
 
   /** The result is as recent as user.inputVersion: after a write, pass a reloaded user. */
   async getHome(user: UserRow): Promise<HomeContent> {
-    const [progress, quota] = await Promise.all([
-      this.getProgress(user),
-      this.quota.getQuota(user),
-    ]);
+    const now = this.clock.now();
+    const progress = await this.getProgress(user);
+    // After a change of time zone, the quota can reset in the middle of a local date.
+    const hasQuotaReset = now >= new Date(progress.quota.resetsAt);
+    const quota = hasQuotaReset ? await this.quota.getQuota(user) : progress.quota;
     const { trendKg, latestWeighIn } = progress;
     const expectedRange =
       trendKg !== null && latestWeighIn
-        ? computeExpectedRange(trendKg, new Date(latestWeighIn.takenAt), this.clock.now())
+        ? computeExpectedRange(trendKg, new Date(latestWeighIn.takenAt), now)
         : null;
     return { ...progress, quota, expectedRange };
   }
@@ -46,15 +47,16 @@ export class HomeService {
   }
 
   private async computeProgress(user: UserRow): Promise<Progress> {
-    const [context, latestWeighIn, drafts, pendingReviewCount] = await Promise.all([
+    const [context, latestWeighIn, drafts, pendingReviewCount, quota] = await Promise.all([
       this.contexts.loadContext(user),
       this.repository.findLatestWeighIn(user.id),
       this.repository.listDraftMeals(user.id),
       this.repository.countPendingWeighIns(user.id),
+      this.quota.getQuota(user),
     ]);
     const result = await this.forecasts.createForecast(user.id, context);
     const lastPoint = context.trend.at(-1);
-    return {
+    return progressSchema.parse({
       goal: toCurrentGoal(context),
       forecast: result?.forecast ?? null,
       trendKg: lastPoint ? roundKg(lastPoint.trendKg) : null,
@@ -64,6 +66,7 @@ export class HomeService {
       latestWeighIn: latestWeighIn ? toWeighIn(latestWeighIn) : null,
       draftMeals: await this.meals.loadMeals(user.id, drafts),
       pendingReviewCount,
-    };
+      quota,
+    } satisfies Progress);
   }
 }

@@ -6,7 +6,7 @@ import { ResultCacheRepository } from './result-cache.repository.js';
 import type { CacheKey } from './result-cache.table.js';
 
 /** Increment it when the shape or meaning of a cached result changes. */
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 @Injectable()
 export class ResultCacheService {
@@ -15,7 +15,7 @@ export class ResultCacheService {
     private readonly clock: Clock,
   ) {}
 
-  /** Calls computeResult only when user.inputVersion or the member's local date has changed. */
+  /** Calls computeResult only when user.inputVersion, user.plan or the local date has changed. */
   async getResult<Result>(
     user: UserRow,
     name: CacheKey['name'],
@@ -25,7 +25,7 @@ export class ResultCacheService {
     const key = {
       userId: user.id,
       name,
-      version: `${FORMAT_VERSION}/${user.inputVersion}/${today}`,
+      version: `${FORMAT_VERSION}/${user.inputVersion}/${user.plan}/${today}`,
     };
     const cachedResult = await this.repository.findResult(key);
     if (cachedResult) return cachedResult as Result;
