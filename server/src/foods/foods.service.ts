@@ -19,6 +19,12 @@ export class FoodsService {
     private readonly clock: Clock,
   ) {}
 
+  /** Building the indexes blocks the event loop, so production does it before it listens. */
+  async preloadCatalog(): Promise<void> {
+    const catalog = await this.catalogLoader.loadCatalog();
+    catalog.getSearchIndex();
+  }
+
   /** An unmatched food has null numbers. Text that mentions no food gives no items. */
   async parseMealText(userId: string, text: string): Promise<ParsedMealItem[]> {
     const catalog = await this.catalogLoader.loadCatalog();

@@ -73,8 +73,13 @@ export class FoodCatalog {
     return matches.toSorted((left, right) => right.score - left.score);
   }
 
-  searchFoods(query: string, limit: number): Food[] {
+  /** Builds the index at first use. */
+  getSearchIndex(): FoodSearchIndex {
     this.searchIndex ??= new FoodSearchIndex(this.names);
-    return this.searchIndex.searchFoods(query, limit);
+    return this.searchIndex;
+  }
+
+  searchFoods(query: string, limit: number): Food[] {
+    return this.getSearchIndex().searchFoods(query, limit);
   }
 }
