@@ -1,4 +1,4 @@
-import { createEmptyNutrition, type DailyNutrition } from '../forecast/daily-logs.repository.js';
+import type { DailyNutrition } from '../forecast/daily-logs.repository.js';
 import { isCompleteDay } from '../forecast/engine/energy.js';
 import type { ForecastInput } from '../forecast/engine/forecast-input.js';
 import { toHistoryPoint } from '../forecast/engine/history.js';
@@ -9,6 +9,18 @@ import type { DaySummary } from './days.dto.js';
 interface DayInput extends ForecastInput {
   intakes: DailyNutrition[];
   targets: TargetHistory;
+}
+
+function createEmptyNutrition(date: LocalDate): DailyNutrition {
+  return {
+    date,
+    kcal: 0,
+    proteinG: 0,
+    carbsG: 0,
+    fatG: 0,
+    mealCount: 0,
+    completenessOverride: null,
+  };
 }
 
 export function summarizeDay(input: DayInput, date: LocalDate): DaySummary {

@@ -16,6 +16,7 @@ import {
 import { createPlaceholders, definePreparedQuery } from '../database/prepared-query.js';
 import { dayOverrides } from '../days/days.table.js';
 import { mealItems, mealLogs } from '../meals/meals.table.js';
+import type { LocalDate } from '../time/local-date.js';
 import { weighIns } from '../weigh-ins/weigh-ins.table.js';
 
 const { userId, fromDate, toDate, dayCount } = createPlaceholders(
@@ -59,7 +60,24 @@ export const listWeightsQuery = definePreparedQuery('list_daily_weights', (clien
     .groupBy(weighIns.localDate);
 });
 
-export const listMealTotalsQuery = definePreparedQuery('list_daily_meal_totals', (client) => {
+export const listNutritionQuery = definePreparedQuery('list_daily_nutrition', (client) => {
+  const meals = client
+    .select({ id: mealLogs.id, date: mealLogs.localDate, kcal: mealLogs.totalKcal })
+    .from(mealLogs)
+    .where(
+      and(
+        eq(mealLogs.userId, userId),
+        sql`${mealLogs.status} = 'saved'`,
+        isNull(mealLogs.deletedAt),
+        between(mealLogs.localDate, fromDate, toDate),
+      ),
+    )
+    .as('meals');
+  const overrides = client
+    .select()
+    .from(dayOverrides)
+    .where(and(eq(dayOverrides.userId, userId), between(dayOverrides.localDate, fromDate, toDate)))
+    .as('overrides');
   // A lateral aggregate reads each meal's items by index. Before a table has statistics, a plain
   // join can take quadratic time.
   const mealMacros = client
@@ -69,33 +87,22 @@ export const listMealTotalsQuery = definePreparedQuery('list_daily_meal_totals',
       fatG: sum(mealItems.fatG).as('fat_g'),
     })
     .from(mealItems)
-    .where(and(eq(mealItems.userId, userId), eq(mealItems.mealLogId, mealLogs.id)))
+    .where(and(eq(mealItems.userId, userId), eq(mealItems.mealLogId, meals.id)))
     .as('meal_macros');
+  const date = sql<LocalDate>`coalesce(${meals.date}, ${overrides.localDate})`;
   return client
     .select({
-      date: mealLogs.localDate,
-      mealCount: count(),
-      kcal: sumNutrient(mealLogs.totalKcal),
+      date,
+      mealCount: count(meals.id),
+      kcal: sumNutrient(meals.kcal),
       proteinG: sumNutrient(mealMacros.proteinG),
       carbsG: sumNutrient(mealMacros.carbsG),
       fatG: sumNutrient(mealMacros.fatG),
+      completenessOverride: overrides.isComplete,
     })
-    .from(mealLogs)
+    .from(meals)
     .crossJoinLateral(mealMacros)
-    .where(
-      and(
-        eq(mealLogs.userId, userId),
-        sql`${mealLogs.status} = 'saved'`,
-        isNull(mealLogs.deletedAt),
-        between(mealLogs.localDate, fromDate, toDate),
-      ),
-    )
-    .groupBy(mealLogs.localDate);
+    .fullJoin(overrides, eq(overrides.localDate, meals.date))
+    .groupBy(date, overrides.isComplete)
+    .orderBy(date);
 });
-
-export const listOverridesQuery = definePreparedQuery('list_day_overrides', (client) =>
-  client
-    .select({ date: dayOverrides.localDate, completenessOverride: dayOverrides.isComplete })
-    .from(dayOverrides)
-    .where(and(eq(dayOverrides.userId, userId), between(dayOverrides.localDate, fromDate, toDate))),
-);

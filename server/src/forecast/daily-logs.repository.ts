@@ -2,8 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { Database } from '../database/database.js';
 import { addDays, type LocalDate } from '../time/local-date.js';
 import {
-  listMealTotalsQuery,
-  listOverridesQuery,
+  listNutritionQuery,
   listTwoWeighInsQuery,
   listWeightsQuery,
 } from './daily-logs.queries.js';
@@ -15,18 +14,6 @@ import { type DatedWeight, MAX_TREND_GAP_DAYS } from './engine/trend.js';
 const TREND_WARM_UP_DAYS = 180;
 
 export type DailyNutrition = DailyIntake & Nutrients;
-
-export function createEmptyNutrition(date: LocalDate): DailyNutrition {
-  return {
-    date,
-    kcal: 0,
-    proteinG: 0,
-    carbsG: 0,
-    fatG: 0,
-    mealCount: 0,
-    completenessOverride: null,
-  };
-}
 
 /** Reads accepted weigh-ins and saved meals as one row for each local date. */
 @Injectable()
@@ -72,20 +59,7 @@ export class DailyLogsRepository {
   }
 
   /** Lists the dates that have a saved meal or a completeness override, in date order. */
-  async listNutrition(
-    userId: string,
-    fromDate: LocalDate,
-    toDate: LocalDate,
-  ): Promise<DailyNutrition[]> {
-    const totals = await listMealTotalsQuery(this.database, { userId, fromDate, toDate });
-    const overrides = await listOverridesQuery(this.database, { userId, fromDate, toDate });
-
-    const daysByDate = new Map<LocalDate, DailyNutrition>();
-    for (const row of [...totals, ...overrides])
-      daysByDate.set(row.date, {
-        ...(daysByDate.get(row.date) ?? createEmptyNutrition(row.date)),
-        ...row,
-      });
-    return [...daysByDate.values()].sort((first, second) => first.date.localeCompare(second.date));
+  listNutrition(userId: string, fromDate: LocalDate, toDate: LocalDate): Promise<DailyNutrition[]> {
+    return listNutritionQuery(this.database, { userId, fromDate, toDate });
   }
 }

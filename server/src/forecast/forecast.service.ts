@@ -65,14 +65,17 @@ export class ForecastService {
   }
 
   private async computeDetail(user: UserRow): Promise<ForecastDetail> {
-    const context = await this.contexts.loadContext(user);
+    const [context, allWeights] = await Promise.all([
+      this.contexts.loadContext(user),
+      this.dailyLogs.listAllWeights(user.id),
+    ]);
     const targets = context.targets.map(toIntakeTarget).reverse();
     const result = await this.createForecast(user.id, context);
     if (!result) return { ...EMPTY_DETAIL, targets };
 
     const { forecast, projection, insights } = result;
     const { goal, goalStartDate, today } = context;
-    const trend = computeTrend(await this.dailyLogs.listAllWeights(user.id));
+    const trend = computeTrend(allWeights);
     return {
       forecast: { ...forecast, history: listThinnedHistory(trend) },
       basis: {
