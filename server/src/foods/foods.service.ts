@@ -6,7 +6,7 @@ import { FoodCorrectionsRepository } from './corrections/food-corrections.reposi
 import { FoodCatalogLoader } from './food-catalog.loader.js';
 import type { FoodCorrection, FoodItem, FoodSearchResult, ParsedMealItem } from './foods.dto.js';
 import { matchFood } from './parser/match-food.js';
-import { parseMealText } from './parser/parse-meal-text.js';
+import { parseMealText, parseMealTextAsync } from './parser/parse-meal-text.js';
 
 const MAX_SEARCH_RESULT_COUNT = 20;
 const MAX_CORRECTIONS_PER_USER = 2000;
@@ -28,7 +28,7 @@ export class FoodsService {
   /** An unmatched food has null numbers. Text that mentions no food gives no items. */
   async parseMealText(userId: string, text: string): Promise<ParsedMealItem[]> {
     const catalog = await this.catalogLoader.loadCatalog();
-    const foods = parseMealText(text, catalog);
+    const foods = await parseMealTextAsync(text, catalog);
     const corrections = await this.corrections.findCorrections(userId, foods.map(buildFoodKey));
     return foods.map((food) => {
       const foodKey = buildFoodKey(food);

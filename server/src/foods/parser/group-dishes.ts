@@ -41,8 +41,7 @@ function findLongestDish(
 }
 
 /** Matches segments to foods, joining those that describe one dish, such as "mac and cheese". */
-export function groupDishes(segments: Segment[], catalog: FoodCatalog): Mention[] {
-  const mentions: Mention[] = [];
+export function* groupDishes(segments: Segment[], catalog: FoodCatalog): Generator<Mention> {
   let nextIndex = 0;
   for (const [index, dish] of segments.entries()) {
     if (index < nextIndex) continue;
@@ -52,13 +51,12 @@ export function groupDishes(segments: Segment[], catalog: FoodCatalog): Mention[
     const detailTokens = details
       .flatMap((detail) => detail.tokens)
       .filter(({ type }) => type !== 'article' && type !== 'size');
-    mentions.push({
+    yield {
       connector: dish.connector,
       tokens: [...dish.tokens, ...detailTokens],
       segmentCount: 1 + details.length,
       matches,
-    });
+    };
     nextIndex = index + 1 + details.length;
   }
-  return mentions;
 }
