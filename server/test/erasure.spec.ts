@@ -29,9 +29,13 @@ it('keeps no copy of the weight of a deleted imported weigh-in', async () => {
   expect(await findRows(user, '81.237')).toEqual([]);
 });
 
-it('keeps no copy of the text and items of a deleted meal', async () => {
+it.each(['saved', 'draft'])('keeps no copy of the content of a deleted %s meal', async (status) => {
   const user = await createUser();
-  const meal = buildMeal({ text: 'zanzibar stew', items: [buildMealItem({ name: 'zanzibar' })] });
+  const meal = buildMeal({
+    status,
+    text: 'zanzibar stew',
+    items: [buildMealItem({ name: 'zanzibar' })],
+  });
   await user.post('/meals', meal);
   await user.get('/home');
 

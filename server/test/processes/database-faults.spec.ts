@@ -22,13 +22,17 @@ it('is alive but not ready while the database is unreachable', async () => {
   expect((await server.anonymous.get('/livez')).status).toBe(200);
 });
 
-it.each(['begin', 'insert into "meal_items"', 'commit'])(
+it.each([
+  ['BEGIN', 'begin'],
+  ["a meal's items", 'oatmeal'],
+  ['COMMIT', 'commit'],
+])(
   'recovers after more connections than the pool holds have dropped at %s',
-  async (statement) => {
+  async (_description, trigger) => {
     const user = await createUser(server, 'free');
     const meal = buildCurrentMeal();
 
-    proxy.setFault('disconnect', statement);
+    proxy.setFault('disconnect', trigger);
     for (let count = 0; count <= POOL_SIZE; count++) {
       expect((await user.post('/meals', meal)).status).toBe(500);
     }

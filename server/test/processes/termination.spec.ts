@@ -11,6 +11,13 @@ function isConfirmed(recipient) {
   return messageLog.listMessages(recipient.phone)[0].text === 'Logged 79.4 kg.';
 }
 
+function hasClosedPort(server) {
+  return server.anonymous.get('/livez').then(
+    () => false,
+    () => true,
+  );
+}
+
 describe('SIGKILL', () => {
   it('keeps each acknowledged meal and no part of an interrupted one', async () => {
     const server = await startServer();
@@ -65,7 +72,7 @@ describe('SIGTERM', () => {
     await database.waitForBlockedQueries(2);
 
     const exitCode = server.stop('SIGTERM');
-    await waitUntil(async () => !(await server.isReady()));
+    await waitUntil(() => hasClosedPort(server));
     await lock.release();
 
     expect(await Promise.all(requests)).toMatchObject([{ status: 201 }, { status: 204 }]);
