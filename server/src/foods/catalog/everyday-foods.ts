@@ -39,12 +39,14 @@ function toFood(row: Row, sr28Foods: Map<string, Food>): Food {
   const [usualText = '', ...otherTexts] = row.portions.split(';');
   const usual = parsePortion(usualText);
   const aliases = [row.name, ...row.aliases.split(';').filter(Boolean)];
+  // "Broccoli" has the nutrients of cooked broccoli, so it also explains "cooked".
+  const isCooked = sr28Foods.get(row.sr28_id)?.name.includes(', cooked');
   return {
     id: `everyday:${row.name}`,
     source: 'everyday',
     name: row.name,
     aliases,
-    keywords: [...aliases, row.ingredients].join(';'),
+    keywords: [...aliases, row.ingredients, isCooked ? 'cooked' : ''].join(';'),
     ingredients: row.ingredients,
     popularity: EVERYDAY_POPULARITY,
     nutrients: resolveNutrients(row, sr28Foods),

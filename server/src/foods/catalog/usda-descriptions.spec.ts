@@ -4,6 +4,9 @@ import { formatFoodName, parseUsdaPortion, simplifyDescription } from './usda-de
 it.each([
   ['Cheese, tilsit', 'Tilsit cheese'],
   ['Fish, turbot, european, cooked, dry heat', 'Turbot, european, cooked'],
+  ['Fish, smoked', 'Fish, smoked'],
+  ['Spices, sumac', 'Sumac'],
+  ['Coffee, Latte, nonfat', 'Latte, nonfat'],
   ['Milk, NFS', 'Milk'],
   ['Rice, with vegetables, NS as to fat', 'Rice, with vegetables'],
   ['Candies, TOOTSIE ROLL', 'Tootsie Roll'],
