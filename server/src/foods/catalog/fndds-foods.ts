@@ -2,7 +2,7 @@ import type { FnddsRecord } from '../foods.table.js';
 import { isEnglishWord } from '../text/english-words.js';
 import { isModifier } from '../text/term-classes.js';
 import { extractTerms } from '../text/tokenize.js';
-import { DEFAULT_PORTION, type Food } from './food.js';
+import { DEFAULT_PORTION, type Food, type Portion } from './food.js';
 import { formatFoodName, simplifyDescription } from './usda-descriptions.js';
 
 const MIN_POPULARITY = 0.3;
@@ -18,6 +18,16 @@ function isDistinctiveBrand(text: string): boolean {
   if (!/^[A-Z][a-z]/.test(text)) return false;
   const terms = extractTerms(text).filter((term) => !isModifier(term));
   return terms.length > 1 || !terms.every(isEnglishWord);
+}
+
+/** Of portions with the same label, such as bottles of four sizes, keeps the nearest to usualGrams. */
+function deduplicatePortions(portions: Portion[], usualGrams: number): Portion[] {
+  const nearestFirst = portions.toSorted(
+    (left, right) => Math.abs(left.grams - usualGrams) - Math.abs(right.grams - usualGrams),
+  );
+  return portions.filter(
+    (portion) => portion === nearestFirst.find(({ label }) => label === portion.label),
+  );
 }
 
 export function convertFnddsRecord(record: FnddsRecord): Food {
@@ -40,6 +50,6 @@ export function convertFnddsRecord(record: FnddsRecord): Food {
     nutrients: record.nutrients,
     usualPortion,
     usualQuantity: 1,
-    portions: [usualPortion, ...otherPortions],
+    portions: deduplicatePortions([usualPortion, ...otherPortions], usualPortion.grams),
   };
 }

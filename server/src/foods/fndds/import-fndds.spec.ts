@@ -30,6 +30,9 @@ function buildWorkbooks(description = 'Soup, zorblax, NFS', kcal = 80) {
     'Portions and Weights': [
       ['Food code', 'Portion description', 'Portion weight\n(g)'],
       [1, '1 can', 500],
+      [1, '1 bottle (32 fl oz)', 1000],
+      [1, '1 bottle (10 fl oz)', 300],
+      [1, '1 packet, dry, yields', 180],
       [1, '1 cup', 250],
       [1, 'Quantity not specified', 250],
     ],
@@ -67,6 +70,18 @@ it('matches the brand names among the additional descriptions', async () => {
   await importWorkbooks(buildWorkbooks());
 
   expect(await foods.matchFood('a can of quuxo')).toMatchObject({ name: 'Quuxo', kcal: 400 });
+});
+
+it('uses the bottle that is nearest to the usual portion', async () => {
+  await importWorkbooks(buildWorkbooks());
+
+  expect(await foods.matchFood('a bottle of quuxo')).toMatchObject({ grams: 300 });
+});
+
+it('uses the prepared weight of a dry packet', async () => {
+  await importWorkbooks(buildWorkbooks());
+
+  expect(await foods.matchFood('a packet of quuxo')).toMatchObject({ grams: 180 });
 });
 
 it('replaces an earlier import', async () => {

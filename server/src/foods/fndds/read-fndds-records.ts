@@ -6,7 +6,7 @@ import { readWorkbook, WorkbookError } from './read-workbook.js';
 
 const USUAL_PORTION_DESCRIPTION = 'Quantity not specified';
 /** Measures that survey coders use and members do not. */
-const SURVEY_MEASURE = /(cubic|surface|linear) inch|yield|not eaten|with ice/i;
+const SURVEY_MEASURE = /(cubic|surface|linear) inch|(?<!packet, dry, )yield|not eaten|with ice/i;
 
 /** Spreadsheets also store numbers as text. An empty cell is an error, not 0. */
 const numberSchema = z.union([z.number(), z.string()]).transform(Number).pipe(z.number().min(0));

@@ -17,6 +17,7 @@ it.each([
   ['half a dozen eggs', 6],
   ['a couple of eggs', 2],
   ['eggs x3', 3],
+  ['a box of 6 nuggets', 6],
 ])('counts "%s" as %d', (text, count) => {
   expect(parseAmount(text)).toEqual({ count });
 });

@@ -76,6 +76,8 @@ export function readAmount(foodTokens: Token[]): Amount {
       amount.measure ??= { quantity: value, unit: next.value };
       isMeasurePerPiece ||= previous !== undefined && isNumericToken(previous);
     } else {
+      // "a box of 6 nuggets" counts nuggets, not boxes.
+      if (previous?.type === 'unit' && next?.type === 'term' && value > 1) delete amount.unit;
       amount.count = combineCounts(amount.count, value);
       isMeasurePerPiece ||= amount.measure !== undefined && next === undefined;
     }

@@ -60,6 +60,39 @@ it('takes a missing unit from a similar food', () => {
   expect(resolveAmount(almonds, { unit: 'pack' }, { similarFoods }).grams).toBe(43);
 });
 
+it('takes a qualified unit from a similar food', () => {
+  const similarFoods = [
+    buildFood('Pan pizza', { 'regular slice': 110, 'large or thick slice': 150 }),
+  ];
+
+  expect(resolveAmount(pizza, { unit: 'slice' }, { terms: ['thick'], similarFoods }).grams).toBe(
+    150,
+  );
+});
+
+it.each([
+  ['piece', { 'piece, medium pie': 90, piece: 120 }, 'piece'],
+  ['piece', { 'cup, pieces': 80, slice: 8 }, 'slice'],
+  ['box', { 'fun size box': 130, 'box/pouch': 200 }, 'box/pouch'],
+  ['serving', { 'medium serving bag': 60, 'small serving bag': 30 }, 'small serving bag'],
+])('reads a %s among %o as "%s"', (unit, gramsByLabel, expected) => {
+  const food = buildFood('Pie', gramsByLabel);
+
+  expect(resolveAmount(food, { unit }, { terms: ['pie'] }).portion).toBe(expected);
+});
+
+it('reads "a large order" as the large portion of a menu', () => {
+  const tea = buildFood('Iced tea', { 'small drink': 350, 'large drink': 750 });
+
+  expect(resolveAmount(tea, { unit: 'serving', size: 'large' }).grams).toBe(750);
+});
+
+it('counts whole pieces when the usual portion is a half', () => {
+  const pomelo = buildFood('Pomelo', { half: 300, fruit: 600 });
+
+  expect(resolveAmount(pomelo, { count: 0.5 }).grams).toBe(300);
+});
+
 it('prefers an exact measure to a count', () => {
   const amount = { count: 2, measure: { quantity: 90, unit: 'g' } };
 

@@ -3,6 +3,7 @@ import { AMOUNTS, UNITS } from '../text/vocabulary.js';
 import type { Amount } from './read-amount.js';
 import {
   BULK_UNITS,
+  findQualifiedPortion,
   hasLabelTerm,
   type PortionHints,
   selectNamedPortion,
@@ -68,18 +69,21 @@ function findUnitPortion(
 ): Portion | undefined {
   // "a large order of fries" and "a small cup of coffee" are sizes on a menu.
   const menuPortion = food.portions.find(
-    ({ label, grams }) => label === hints.size && grams >= MIN_MENU_PORTION_GRAMS,
+    (portion) => hasLabelTerm(portion, [hints.size]) && portion.grams >= MIN_MENU_PORTION_GRAMS,
   );
   if (menuPortion && MENU_UNITS.includes(unit)) return menuPortion;
 
   const foods = [food, ...similarFoods];
-  for (const source of BULK_UNITS.includes(unit) ? [food] : foods) {
-    const portion =
+  const portions = (BULK_UNITS.includes(unit) ? [food] : foods).flatMap(
+    (source) =>
       selectUnitPortion(source, unit, hints) ??
-      (unit === 'piece' ? selectPiecePortion(source, hints) : undefined);
-    if (portion) return portion;
-  }
-  return convertUnit(unit, foods, hints.terms);
+      (unit === 'piece' ? selectPiecePortion(source, hints) : undefined) ??
+      [],
+  );
+  // A similar food may list the "thick slice" or "school carton" that food lacks.
+  return (
+    findQualifiedPortion(portions, hints) ?? portions[0] ?? convertUnit(unit, foods, hints.terms)
+  );
 }
 
 function applySize(portion: Portion, size = 'medium'): Portion {
