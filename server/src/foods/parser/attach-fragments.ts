@@ -21,6 +21,8 @@ function isSuffix({ connector, tokens }: Segment, previous: Segment): boolean {
   if (connector === 'boundary') return false;
   if (amount.nutrients) return previousAmount.nutrients?.kcal === undefined;
   if (amount.measure) return !previousAmount.measure && !hasArticle;
+  // "made with two patties" counts a part of the food.
+  if (connector === 'ingredient' && hasExplicitAmount(tokens)) return false;
   if (
     connector === 'context' ||
     (hasArticle && (!amount.unit || connector === 'addition' || connector === 'conjunction'))

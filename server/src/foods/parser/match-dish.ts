@@ -5,6 +5,8 @@ import { type Detail, includesDetail, toDetails } from './dish-details.js';
 import { isListConnector, listFoodTerms, listTerms, type Segment } from './segment.js';
 
 const MIN_DISH_PRECISION = 0.68;
+/** Two bare foods, such as "chicken and rice", are not "Rice, fried, with chicken". */
+const MIN_PAIR_PRECISION = 0.9;
 const MAX_CANDIDATE_COUNT = 30;
 
 function findCandidates(terms: string[], details: Detail[], catalog: FoodCatalog): FoodMatch[] {
@@ -34,7 +36,11 @@ export function matchDish(
 
   // The details must not lead to a food that fits the dish itself less well.
   const matchedTerms = dishTerms.filter((term) => !ownMatch || hasTerm(ownMatch.name, term));
-  const minPrecision = Math.min(MIN_DISH_PRECISION, ownMatch?.precision ?? 1);
+  const isPair = [dish, ...following].flatMap(({ tokens }) => listTerms(tokens)).length === 2;
+  const minPrecision = Math.min(
+    isPair ? MIN_PAIR_PRECISION : MIN_DISH_PRECISION,
+    ownMatch?.precision ?? 1,
+  );
   return findCandidates(listTerms(dish.tokens), details, catalog)
     .slice(0, MAX_CANDIDATE_COUNT)
     .filter(

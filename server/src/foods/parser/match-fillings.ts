@@ -23,7 +23,11 @@ export function matchFillings(segments: Segment[], catalog: FoodCatalog): FoodMa
   const tokens = segments.slice(0, -1).flatMap((segment) => segment.tokens);
   const [firstFilling = '', ...otherFillings] = listFoodTerms(tokens, catalog);
   // A filling is never plural: "eggs and ham sandwich" is two foods.
-  const hasPlural = tokens.some((token) => token.type === 'term' && token.isPlural);
+  const hasPlural =
+    listFoodTerms(
+      tokens.filter((token) => token.isPlural),
+      catalog,
+    ).length > 0;
   if (hasPlural || ![firstFilling, ...otherFillings].every(isFilling)) return [];
 
   if (last.connector === 'conjunction' || last.connector === 'alternative') {

@@ -45,6 +45,8 @@ describe('parseMealText', () => {
     ['ham and swiss on rye', 'Ham and Swiss sandwich'],
     ['cheeseburger with lettuce and tomato on a bun', 'Cheeseburger'],
     ['lemon muffin', 'Muffin'],
+    ['caffeine free diet coke', 'Diet Coke'],
+    ["Arby's ham on rye", 'Ham sandwich'],
     ['a burger from Five Guys', 'Hamburger'],
   ])('reads "%s" as one dish', (text, name) => {
     expect(parseNames(text)).toEqual([name]);
@@ -53,6 +55,7 @@ describe('parseMealText', () => {
   it.each([
     ['banana and bread', ['Banana', 'Bread']],
     ['chicken with salad', ['Chicken', 'Green salad']],
+    ['rice with vegetables', ['White rice, cooked', 'Mixed vegetables']],
     ['toast with butter', ['Toast', 'Butter']],
     ['grilled cheese and tomato soup', ['Grilled cheese sandwich', 'Tomato soup']],
     ['avocado, turkey sandwich', ['Avocado', 'Turkey sandwich']],
@@ -77,6 +80,10 @@ describe('parseMealText', () => {
       expect(parseNames(text)).toEqual(['Toast']);
     },
   );
+
+  it('does not count a dish by its parts', () => {
+    expect(parseItems('a burger made with two patties')).toMatchObject([{ quantity: 1 }]);
+  });
 
   it('matches brands', () => {
     expect(parseNames('a Big Mac, a diet coke and Kraft string cheese')).toEqual([
