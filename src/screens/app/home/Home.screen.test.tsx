@@ -1,4 +1,5 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import { buildForecast, buildGoal, buildQuota, buildUser } from '../../../../test/support/builders';
 import { buildErrorResponse } from '../../../../test/support/mockApi';
 import { pressButton, renderApp } from '../../../../test/support/renderApp';
@@ -95,6 +96,15 @@ it('offers Retry when the first load fails', async () => {
   renderApp({ handlers: { 'GET /home': buildErrorResponse(500, 'internal_error') } });
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+it('reloads when it is pulled to refresh', async () => {
+  const { api } = renderApp();
+  await screen.findByText('March 11');
+
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+
+  await waitFor(() => expect(api.listRequests('GET /home')).toHaveLength(2));
 });
 
 it('paints from the cache before any request returns', async () => {

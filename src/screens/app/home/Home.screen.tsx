@@ -23,12 +23,12 @@ import { QuotaRow } from './components/QuotaRow';
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
   const queryClient = useQueryClient();
-  const { requestSync } = useHealthConnection();
+  const healthConnection = useHealthConnection();
   const { goal, forecast, insight, adherence, draftMeals } = useHome();
   const isInsightUrgent = insight?.tone === 'warning' || insight?.tone === 'caution';
 
   function refreshHome(): Promise<void> {
-    void requestSync();
+    void healthConnection.requestSync();
     return queryClient.refetchQueries({ queryKey: getGetHomeQueryKey() });
   }
 
