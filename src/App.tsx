@@ -5,8 +5,9 @@ import { Manrope_600SemiBold } from '@expo-google-fonts/manrope/600SemiBold';
 import { Manrope_700Bold } from '@expo-google-fonts/manrope/700Bold';
 import { Manrope_800ExtraBold } from '@expo-google-fonts/manrope/800ExtraBold';
 import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
 import { type HeroUINativeConfig, HeroUINativeProvider } from 'heroui-native/provider';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -26,6 +27,9 @@ const HERO_UI_CONFIG: HeroUINativeConfig = {
   textProps: { maxFontSizeMultiplier: 2 },
 };
 
+// Otherwise the splash screen gives way to an empty window while the fonts load.
+void SplashScreen.preventAutoHideAsync();
+
 function InterfaceProviders({ children }: PropsWithChildren): ReactNode {
   useThemePreference();
   return (
@@ -44,7 +48,11 @@ function InterfaceProviders({ children }: PropsWithChildren): ReactNode {
 /** children are drawn above every screen. */
 export function App({ services, children }: PropsWithChildren<{ services: Services }>): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONTS);
-  if (!areFontsLoaded && !fontError) return null;
+  const isReady = areFontsLoaded || fontError !== null;
+  useEffect(() => {
+    if (isReady) SplashScreen.hide();
+  }, [isReady]);
+  if (!isReady) return null;
 
   return (
     <ServicesContext value={services}>

@@ -49,3 +49,8 @@ div:has(> .toast__root) {
   inset: 0 0 auto !important;
   width: auto !important;
 }
+
+/* A smaller nested text with an inherited line height would make its line taller. */
+.tabular-nums > span {
+  line-height: 1;
+}

@@ -17,7 +17,8 @@ export function ListSection({ title, footer, children }: ListSectionProps): Reac
           {title}
         </Text>
       )}
-      <ListGroup className="px-0 py-1.5">{children}</ListGroup>
+      {/* On a phone, py-* does not override the paddingTop and paddingBottom of ListGroup. */}
+      <ListGroup className="px-0 pt-1.5 pb-1.5">{children}</ListGroup>
       {footer !== undefined && (
         <Text variant="caption" tone="muted" className="px-2">
           {footer}

@@ -19,7 +19,7 @@ interface ModalDialogProps extends PropsWithChildren {
 export function ModalDialog({ title, message, onDismiss, children }: ModalDialogProps): ReactNode {
   return (
     <Dialog isOpen onOpenChange={() => onDismiss()} className="absolute">
-      <Dialog.Portal>
+      <Dialog.Portal unstable_accessibilityContainerViewIsModal>
         <Dialog.Overlay />
         <Dialog.Content isSwipeable={false} animation={CONTENT_ANIMATION}>
           <ScrollView bounces={false} className="max-h-[80vh]" contentContainerClassName="gap-5">

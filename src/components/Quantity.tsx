@@ -1,3 +1,4 @@
+import { cn } from 'heroui-native/utils';
 import type { ReactNode } from 'react';
 import { Text, type Tone } from './Text';
 
@@ -8,16 +9,22 @@ export interface QuantityProps {
   tone?: Tone;
 }
 
-/** A number followed by its smaller, muted unit. */
+/**
+ * A number followed by its smaller, muted unit. The unit sets no line height, because Android
+ * would apply it to the whole line and clip the number.
+ */
 export function Quantity({ value, unit, variant = 'heading', tone }: QuantityProps): ReactNode {
   return (
     <Text variant={variant} tone={tone} className="tabular-nums">
       {value}
       {unit !== undefined && (
         <Text
-          variant={variant === 'display' ? 'body' : 'caption'}
+          variant={variant}
           tone="muted"
-          className="tracking-normal"
+          className={cn(
+            'font-normal tracking-normal',
+            variant === 'display' ? 'text-[16px]' : 'text-[13px]',
+          )}
         >{` ${unit}`}</Text>
       )}
     </Text>

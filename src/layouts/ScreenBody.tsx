@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { FormScrollView } from '@/components/FormScrollView';
 import { PullToRefresh } from '@/components/PullToRefresh';
 
 export interface ScreenBodyProps extends PropsWithChildren {
@@ -26,13 +27,12 @@ export function ScreenBody({
       style={{ flex: 1 }}
     >
       {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
+        <FormScrollView
           refreshControl={onRefresh && <PullToRefresh onRefresh={onRefresh} />}
-          contentContainerClassName="grow gap-3 px-4 pt-3 pb-4"
+          contentContainerClassName="pt-3 pb-4"
         >
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View className="flex-1">{children}</View>
       )}

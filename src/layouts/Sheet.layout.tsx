@@ -6,9 +6,10 @@ import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, useWindowDimensions, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FormScrollView } from '@/components/FormScrollView';
 import { IconButton } from '@/components/IconButton';
 import { Text } from '@/components/Text';
 import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
@@ -99,12 +100,7 @@ export function SheetLayout({
               <IconButton icon={X} tone="muted" label={t('common.close')} onPress={dismissSheet} />
             </View>
             {isScrollable ? (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerClassName="grow gap-3 px-4 pb-3"
-              >
-                {children}
-              </ScrollView>
+              <FormScrollView contentContainerClassName="pb-3">{children}</FormScrollView>
             ) : (
               <View className="flex-1">{children}</View>
             )}
