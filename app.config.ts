@@ -50,8 +50,17 @@ const config: ExpoConfig = {
       'android.permission.health.READ_EXERCISE',
       'android.permission.health.READ_HEALTH_DATA_HISTORY',
     ],
+    // Libraries declare these. The app uses only the system's pickers and local notifications.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'com.google.android.c2dm.permission.RECEIVE',
+    ],
   },
   plugins: [
+    './scripts/configPlugins/withoutUnusedCapabilities.ts',
+    './scripts/configPlugins/withIosBackupExclusion.ts',
     ['expo-notifications', { icon: `${IMAGES_DIRECTORY}/notification.png`, color: '#0A6AD2' }],
     [
       'expo-splash-screen',
@@ -63,7 +72,14 @@ const config: ExpoConfig = {
       },
     ],
     'react-native-health-connect',
-    ['expo-camera', { cameraPermission: CAMERA_USAGE, microphonePermission: MICROPHONE_USAGE }],
+    [
+      'expo-camera',
+      {
+        cameraPermission: CAMERA_USAGE,
+        microphonePermission: MICROPHONE_USAGE,
+        barcodeScannerEnabled: false,
+      },
+    ],
     [
       'expo-image-picker',
       {
@@ -83,8 +99,10 @@ const config: ExpoConfig = {
       'expo-location',
       {
         locationWhenInUsePermission: LOCATION_USAGE,
-        locationAlwaysPermission: LOCATION_USAGE,
+        locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: LOCATION_USAGE,
+        // App Store Connect requires a text for each API that a library links, called or not.
+        motionUsagePermission: 'Trendward never reads the motion sensors.',
         isIosBackgroundLocationEnabled: hasBackgroundLocation,
         isAndroidBackgroundLocationEnabled: hasBackgroundLocation,
         isAndroidForegroundServiceEnabled: false,
@@ -101,7 +119,7 @@ const config: ExpoConfig = {
     [
       'expo-build-properties',
       {
-        android: { minSdkVersion: 26 },
+        android: { minSdkVersion: 26, usesCleartextTraffic: false },
         ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] },
       },
     ],
