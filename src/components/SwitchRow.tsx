@@ -19,7 +19,9 @@ export function SwitchRow({ isOn, onChange, isDisabled, ...row }: SwitchRowProps
           isSelected={isOn}
           isDisabled={isDisabled}
           onSelectedChange={onChange}
-        />
+        >
+          <Switch.Thumb animation={{ backgroundColor: { value: ['white', 'white'] } }} />
+        </Switch>
       }
     />
   );

@@ -14,7 +14,7 @@ export interface HeaderProps {
   accessory?: ReactNode;
 }
 
-export function HeaderSurface({ children }: PropsWithChildren): ReactNode {
+function HeaderSurface({ children }: PropsWithChildren): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <View className="rounded-b-3xl bg-surface" style={{ paddingTop: insets.top }}>
