@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
+import { FormScrollView } from '@/components/FormScrollView';
 
 /** The scrolling content of one page of the sheet, above an optional pinned footer. */
 export function PageBody({
@@ -8,12 +9,7 @@ export function PageBody({
 }: PropsWithChildren<{ footer?: ReactNode }>): ReactNode {
   return (
     <View className="flex-1">
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerClassName="grow gap-3 px-4 pt-1 pb-3"
-      >
-        {children}
-      </ScrollView>
+      <FormScrollView contentContainerClassName="pt-1 pb-3">{children}</FormScrollView>
       <View className={footer ? 'gap-2 border-t border-separator px-4 py-3' : 'h-2'}>{footer}</View>
     </View>
   );
