@@ -1,17 +1,18 @@
 import type { ReactNode } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
-import { getPermissionSetting, PERMISSION_NAMES } from '../standIns/fakePermission';
+import { PERMISSION_STEPS } from '@/screens/onboarding/permissions/usePermissionRequest';
+import { getPermissionSetting } from '../standIns/fakePermission';
 import { SettingChoice } from './SettingChoice';
 
 function resetPermissions(): void {
-  for (const name of PERMISSION_NAMES) getPermissionSetting(name, 'status').set('undetermined');
+  for (const name of PERMISSION_STEPS) getPermissionSetting(name, 'status').set('undetermined');
 }
 
 export function PermissionControls(): ReactNode {
   return (
     <Card title="Answers to permission prompts">
-      {PERMISSION_NAMES.map((name) => (
+      {PERMISSION_STEPS.map((name) => (
         <SettingChoice
           key={name}
           label={name}

@@ -1,20 +1,12 @@
+import type { PermissionStep } from '@/screens/onboarding/permissions/usePermissionRequest';
 import type { Permission, PermissionStatus } from '@/services/permission/permission.types';
 import { createDevSetting, type DevSetting } from '../controls/devSettings';
 
-export const PERMISSION_NAMES = [
-  'camera',
-  'microphone',
-  'health',
-  'notifications',
-  'location',
-] as const;
-export type PermissionName = (typeof PERMISSION_NAMES)[number];
-
 /** Each system prompt that a phone would have shown, oldest first. */
-const promptsSetting = createDevSetting<PermissionName[]>('permission.prompts', []);
+const promptsSetting = createDevSetting<PermissionStep[]>('permission.prompts', []);
 
 export function getPermissionSetting(
-  name: PermissionName,
+  name: PermissionStep,
   property: 'status' | 'answer',
 ): DevSetting<PermissionStatus> {
   return createDevSetting<PermissionStatus>(
@@ -23,7 +15,7 @@ export function getPermissionSetting(
   );
 }
 
-export function createFakePermission(name: PermissionName): Permission {
+export function createFakePermission(name: PermissionStep): Permission {
   const status = getPermissionSetting(name, 'status');
   const answer = getPermissionSetting(name, 'answer');
   return {

@@ -1,4 +1,4 @@
-import { POUNDS_PER_STONE } from './units.js';
+import { POUNDS_PER_STONE } from '../../units/weight-units.js';
 import { splitWords } from './words.js';
 
 export interface Quantity {

@@ -1,14 +1,9 @@
+import { POUNDS_PER_STONE } from '../../units/weight-units.js';
 import type { SkipReason } from '../imports.dto.js';
 import { hasRole, splitHeaderWords } from './header-vocabulary.js';
 import { isMissingValue, parseDecimal, splitQuantity } from './parse-quantity.js';
 import { getCell, type TableLayout } from './table-layout.js';
-import {
-  findEnergyUnit,
-  findMassUnit,
-  KCAL_PER_UNIT,
-  type MassUnit,
-  POUNDS_PER_STONE,
-} from './units.js';
+import { findEnergyUnit, findMassUnit, KCAL_PER_UNIT, type MassUnit } from './units.js';
 import { createWordSet, hasAnyWord, splitWords } from './words.js';
 
 interface WeightValue {

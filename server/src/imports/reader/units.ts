@@ -1,13 +1,11 @@
+import { POUNDS_PER_STONE, toKilograms } from '../../units/weight-units.js';
 import { createWordSet, hasAnyWord } from './words.js';
-
-export const POUNDS_PER_STONE = 14;
-const KG_PER_POUND = 0.45359237;
 
 export const KG_PER_UNIT = {
   g: 0.001,
   kg: 1,
-  lb: KG_PER_POUND,
-  st: POUNDS_PER_STONE * KG_PER_POUND,
+  lb: toKilograms(1, 'lb'),
+  st: toKilograms(POUNDS_PER_STONE, 'lb'),
 };
 export const KCAL_PER_UNIT = { kcal: 1, kJ: 1 / 4.184 };
 
