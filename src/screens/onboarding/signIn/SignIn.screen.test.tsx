@@ -52,6 +52,6 @@ it('sends a new code after the countdown', async () => {
   clockOffsetSetting.set(clockOffsetSetting.get() + 30_000);
   await pressButton(/^Send a new code$/);
 
-  await screen.findByText('New code sent');
+  await screen.findAllByText('New code sent');
   expect(api.listRequests('POST /auth/code')).toHaveLength(2);
 });
