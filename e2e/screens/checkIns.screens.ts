@@ -27,3 +27,17 @@ test('check-ins', async ({ page, phone }) => {
   await page.getByText('This number has opted out').waitFor();
   await captureScreen(page, 'check-ins-opted-out');
 });
+
+test('check-ins with no telephony', async ({ page, phone }) => {
+  await page.route('**/home', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({
+      response,
+      json: { ...(await response.json()), capabilities: { hasTelephony: false } },
+    });
+  });
+  await phone.openApp(await createMember());
+  await openCheckIns(page);
+  await page.getByText("Check-ins aren't available").waitFor();
+  await captureScreen(page, 'check-ins-unavailable');
+});

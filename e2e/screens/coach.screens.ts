@@ -58,3 +58,12 @@ test('coach voice', async ({ page, phone }) => {
   await page.getByRole('button', { name: 'Interrupt' }).waitFor();
   await captureScreen(page, 'coach-voice-speaking');
 });
+
+test('coach history that fails to load', async ({ page, phone }) => {
+  await page.route('**/coach/messages*', (route) =>
+    route.fulfill({ status: 500, json: { code: 'internal_error' } }),
+  );
+  await openCoach(page, phone, await createMember());
+  await page.getByText("This didn't load").waitFor();
+  await captureScreen(page, 'coach-error');
+});
