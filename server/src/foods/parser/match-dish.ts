@@ -5,7 +5,7 @@ import { type Detail, includesDetail, toDetails } from './dish-details.js';
 import { isListConnector, listFoodTerms, listTerms, type Segment } from './segment.js';
 
 const MIN_DISH_PRECISION = 0.68;
-/** Two bare foods, such as "chicken and rice", are not "Rice, fried, with chicken". */
+/** Two one-word foods, such as "chicken and rice", are not "Rice, fried, with chicken". */
 const MIN_PAIR_PRECISION = 0.9;
 const MAX_CANDIDATE_COUNT = 30;
 
@@ -36,7 +36,8 @@ export function matchDish(
 
   // The details must not lead to a food that fits the dish itself less well.
   const matchedTerms = dishTerms.filter((term) => !ownMatch || hasTerm(ownMatch.name, term));
-  const isPair = [dish, ...following].flatMap(({ tokens }) => listTerms(tokens)).length === 2;
+  const isPair =
+    dishTerms.length === 1 && details.flatMap(({ foodTerms }) => foodTerms).length === 1;
   const minPrecision = Math.min(
     isPair ? MIN_PAIR_PRECISION : MIN_DISH_PRECISION,
     ownMatch?.precision ?? 1,

@@ -56,6 +56,7 @@ describe('parseMealText', () => {
     ['banana and bread', ['Banana', 'Bread']],
     ['chicken with salad', ['Chicken', 'Green salad']],
     ['rice with vegetables', ['White rice, cooked', 'Mixed vegetables']],
+    ['steamed rice with vegetables', ['White rice, cooked', 'Mixed vegetables']],
     ['toast with butter', ['Toast', 'Butter']],
     ['grilled cheese and tomato soup', ['Grilled cheese sandwich', 'Tomato soup']],
     ['avocado, turkey sandwich', ['Avocado', 'Turkey sandwich']],
