@@ -87,6 +87,12 @@ it('reads "a large order" as the large portion of a menu', () => {
   expect(resolveAmount(tea, { unit: 'serving', size: 'large' }).grams).toBe(750);
 });
 
+it('does not read "a large serving" as a whole large pizza', () => {
+  const frozenPizza = buildFood('Frozen pizza', { serving: 200, 'large pizza': 1200 });
+
+  expect(resolveAmount(frozenPizza, { unit: 'serving', size: 'large' }).grams).toBe(270);
+});
+
 it('counts whole pieces when the usual portion is a half', () => {
   const pomelo = buildFood('Pomelo', { half: 300, fruit: 600 });
 

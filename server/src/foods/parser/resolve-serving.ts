@@ -14,6 +14,7 @@ import {
 
 const DENSITY_UNITS = ['cup', 'fl oz', 'tbsp', 'tsp'];
 const MENU_UNITS = ['serving', 'cup'];
+const MENU_LABEL_SUFFIX = / (drink|fast food order|ice cream cup)$/;
 const MIN_MENU_PORTION_GRAMS = 60;
 const MIN_UNITLESS_GRAMS = 30;
 const MAX_COUNTED_GRAMS = 1500;
@@ -69,7 +70,8 @@ function findUnitPortion(
 ): Portion | undefined {
   // "a large order of fries" and "a small cup of coffee" are sizes on a menu.
   const menuPortion = food.portions.find(
-    (portion) => hasLabelTerm(portion, [hints.size]) && portion.grams >= MIN_MENU_PORTION_GRAMS,
+    ({ label, grams }) =>
+      label.replace(MENU_LABEL_SUFFIX, '') === hints.size && grams >= MIN_MENU_PORTION_GRAMS,
   );
   if (menuPortion && MENU_UNITS.includes(unit)) return menuPortion;
 
