@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 function createProject(platform) {
   const babelTransform = [
     'babel-jest',
@@ -31,5 +33,7 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  // The default leaves one of two cores idle, and each worker needs about 1 GB.
+  maxWorkers: Math.min(4, availableParallelism()),
   testTimeout: 90_000,
 };
