@@ -1,4 +1,5 @@
-export const EXPORT_PAGE_SIZE = 1000;
+/** Serializing a page blocks the event loop, so pages are small. */
+export const EXPORT_PAGE_SIZE = 100;
 
 /** Keyset pagination: unlike a cursor, it holds no database connection during a slow download. */
 export async function* iteratePages<Row>(

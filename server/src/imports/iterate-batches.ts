@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-const BATCH_SIZE = 1000;
+const BATCH_SIZE = 100;
 
 /** Yields items in batches, and lets the event loop serve other requests between them. */
 export async function* iterateBatches<Item>(items: Item[]): AsyncGenerator<Item[]> {

@@ -8,7 +8,7 @@ export interface CsvRecord {
   cells: string[];
 }
 
-const CHUNK_SIZE_BYTES = 16 * 1024;
+const CHUNK_SIZE_BYTES = 2 * 1024;
 
 /** Yields to the event loop between chunks, so that a large file does not delay other requests. */
 async function* splitIntoChunks(text: string): AsyncGenerator<Buffer> {
