@@ -25,4 +25,4 @@ USER node
 EXPOSE 3000
 HEALTHCHECK --start-period=30s CMD ["node", "-e", "fetch(`http://127.0.0.1:${process.env.PORT}/readyz`).then(({ ok }) => process.exit(ok ? 0 : 1))"]
 # npm would not forward SIGTERM.
-CMD ["node", "dist/main.js"]
+CMD ["node", "--max-old-space-size=768", "dist/main.js"]
