@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { and, eq, isNull, or, sql } from 'drizzle-orm';
+import { and, between, eq, isNotNull, isNull, or, sql } from 'drizzle-orm';
 import { Database } from '../database/database.js';
 import { mealItems, mealLogs } from '../meals/meals.table.js';
 import type { LocalDate } from '../time/local-date.js';
@@ -25,23 +25,36 @@ export class ImportsRepository {
       .for('no key update');
   }
 
-  /** Includes tombstones, so that an import does not restore a deleted weigh-in. */
-  listWeighIns(userId: string): Promise<ImportedWeighIn[]> {
+  /**
+   * Includes tombstones, and edited weigh-ins of any date, so that an import does not restore a
+   * deleted or moved weigh-in.
+   */
+  listWeighIns(userId: string, fromDate: LocalDate, toDate: LocalDate): Promise<ImportedWeighIn[]> {
     const { weightKg, takenAt, timeZone, localDate, externalId } = weighIns;
     return this.database.client
       .select({ weightKg, takenAt, timeZone, localDate, externalId })
       .from(weighIns)
-      .where(eq(weighIns.userId, userId));
+      .where(
+        and(
+          eq(weighIns.userId, userId),
+          or(between(localDate, fromDate, toDate), isNotNull(weighIns.editedAt)),
+        ),
+      );
   }
 
   /** Returns the dates that have a saved meal or the tombstone of an imported one. */
-  async listLoggedDates(userId: string): Promise<LocalDate[]> {
+  async listLoggedDates(
+    userId: string,
+    fromDate: LocalDate,
+    toDate: LocalDate,
+  ): Promise<LocalDate[]> {
     const rows = await this.database.client
       .selectDistinct({ localDate: mealLogs.localDate })
       .from(mealLogs)
       .where(
         and(
           eq(mealLogs.userId, userId),
+          between(mealLogs.localDate, fromDate, toDate),
           eq(mealLogs.status, 'saved'),
           or(isNull(mealLogs.deletedAt), eq(mealLogs.method, 'import')),
         ),

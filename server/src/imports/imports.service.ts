@@ -5,7 +5,7 @@ import { Database } from '../database/database.js';
 import { type Issue, ValidationError } from '../http/api-error.js';
 import { type RateLimit, RateLimiter } from '../rate-limit/rate-limiter.js';
 import { Clock } from '../time/clock.js';
-import { toLocalDate } from '../time/local-date.js';
+import { addDays, toLocalDate } from '../time/local-date.js';
 import type { UserRow } from '../users/users.table.js';
 import type { ImportRequest, ImportSummary } from './imports.dto.js';
 import { ImportsRepository } from './imports.repository.js';
@@ -25,6 +25,9 @@ const IMPORTS_PER_USER: RateLimit = {
   maxCount: 120,
   windowSeconds: secondsInHour,
 };
+
+/** One instant can have local dates this many days apart in two time zones. */
+const MAX_ZONE_DIFFERENCE_DAYS = 2;
 
 function toIssues({ unitQuestion, dateOrderQuestion }: Questions): Issue[] {
   const issues: Issue[] = [];
@@ -87,8 +90,14 @@ export class ImportsService {
     rows: TimedRow[],
     skippedRows: SkippedRows,
   ): Promise<{ weighIns: ImportedWeighIn[]; intakeDays: IntakeDay[] }> {
-    const storedWeighIns = await this.repository.listWeighIns(userId);
-    const loggedDates = new Set(await this.repository.listLoggedDates(userId));
+    const dates = rows.map((row) => row.localDate).sort();
+    const [firstDate, lastDate] = [dates[0], dates.at(-1)];
+    if (!firstDate || !lastDate) return { weighIns: [], intakeDays: [] };
+
+    const fromDate = addDays(firstDate, -MAX_ZONE_DIFFERENCE_DAYS);
+    const toDate = addDays(lastDate, MAX_ZONE_DIFFERENCE_DAYS);
+    const storedWeighIns = await this.repository.listWeighIns(userId, fromDate, toDate);
+    const loggedDates = new Set(await this.repository.listLoggedDates(userId, fromDate, toDate));
     return {
       weighIns: await selectNewWeighIns(rows, storedWeighIns, this.config.AUTH_SECRET, skippedRows),
       intakeDays: await selectNewIntakeDays(rows, loggedDates, skippedRows),

@@ -122,6 +122,19 @@ describe('a repeated import', () => {
 });
 
 describe('existing logs', () => {
+  it('does not restore a weigh-in that was moved to another year', async () => {
+    const user = await createUser();
+    const file = { fileContent: 'Date,Weight (kg)\n2026-08-26,81' };
+    await user.post('/imports', file);
+    const { id } = (await user.get('/weigh-ins')).body.items.at(-1);
+    await user.patch(`/weigh-ins/${id}`, { takenAt: '2025-01-01T08:00:00Z' });
+
+    const response = await user.post('/imports', file);
+
+    expect(response.status).toBe(200);
+    expect((await user.get('/weigh-ins')).body.items).toHaveLength(2);
+  });
+
   it('skips a reading that is already logged', async () => {
     const user = await createUser();
     await user.post(
