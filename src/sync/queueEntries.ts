@@ -24,7 +24,7 @@ export function findNextEntry(entries: QueueEntry[]): QueueEntry | undefined {
 }
 
 /** Returns one write with the effect of write followed by update, both to the same record. */
-export function mergeWrites(write: Write, update: Write): Write {
+function mergeWrites(write: Write, update: Write): Write {
   const newChanges = Object.fromEntries(
     Object.entries(update.changes).filter(([, value]) => value !== undefined),
   );
