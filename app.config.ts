@@ -60,6 +60,7 @@ const config: ExpoConfig = {
   },
   plugins: [
     './scripts/configPlugins/withoutUnusedCapabilities.ts',
+    './scripts/configPlugins/withAndroidBackupExclusion.ts',
     './scripts/configPlugins/withIosBackupExclusion.ts',
     ['expo-notifications', { icon: `${IMAGES_DIRECTORY}/notification.png`, color: '#0A6AD2' }],
     [
@@ -87,7 +88,7 @@ const config: ExpoConfig = {
           'Trendward opens your photos when you choose a picture of a meal or a menu.',
       },
     ],
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
       'expo-speech-recognition',
       {

@@ -1,15 +1,17 @@
 import { CodeGenerator, type ConfigPlugin, withAppDelegate } from 'expo/config-plugins';
 
-const EXCLUSION_SOURCE = `    do {
-      var documentsUrl = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
-      var resourceValues = URLResourceValues()
-      resourceValues.isExcludedFromBackup = true
-      try documentsUrl.setResourceValues(resourceValues)
-    } catch {
-      NSLog("Failed to exclude Documents from backups: %@", error.localizedDescription)
+const EXCLUSION_SOURCE = `    for directory in [FileManager.SearchPathDirectory.documentDirectory, .libraryDirectory] {
+      do {
+        var directoryUrl = FileManager.default.urls(for: directory, in: .userDomainMask)[0]
+        var resourceValues = URLResourceValues()
+        resourceValues.isExcludedFromBackup = true
+        try directoryUrl.setResourceValues(resourceValues)
+      } catch {
+        NSLog("Failed to exclude a directory from backups: %@", error.localizedDescription)
+      }
     }`;
 
-/** Excludes Documents, which holds the MMKV files and queued photos, from backups at each launch. */
+/** At each launch, excludes Documents (stores, queued photos) and Library (geofences) from backups. */
 const withIosBackupExclusion: ConfigPlugin = (config) =>
   withAppDelegate(config, (mod) => {
     mod.modResults.contents = CodeGenerator.mergeContents({

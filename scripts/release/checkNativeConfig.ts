@@ -79,11 +79,12 @@ async function checkAndroidProject(projectDirectory: string): Promise<void> {
   const application = AndroidConfig.Manifest.getMainApplicationOrThrow(document).$;
   assert.equal(application['android:usesCleartextTraffic'], 'false');
   assert.equal(application['android:allowBackup'], 'false');
-  // Device-to-device transfer ignores allowBackup. These rules leave out the files directory.
-  assert.equal(
-    application['android:dataExtractionRules'],
-    '@xml/secure_store_data_extraction_rules',
+  assert.equal(application['android:dataExtractionRules'], '@xml/data_extraction_rules');
+  const rulesPath = join(
+    projectDirectory,
+    'android/app/src/main/res/xml/data_extraction_rules.xml',
   );
+  assert.match(readFileSync(rulesPath, 'utf8'), /<device-transfer><exclude domain="root"/);
 }
 
 async function checkNativeConfig(): Promise<void> {
