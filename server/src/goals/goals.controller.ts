@@ -12,6 +12,8 @@ import {
   goalPageSchema,
   type GoalPreview,
   goalPreviewSchema,
+  type NewGoal,
+  newGoalSchema,
 } from './goals.dto.js';
 import { GoalsService } from './goals.service.js';
 
@@ -32,9 +34,9 @@ export class GoalsController {
   @RespondsWith(HttpStatus.CREATED, currentGoalSchema)
   replaceGoal(
     @CurrentUser() user: UserRow,
-    @Body({ schema: goalChoiceSchema }) choice: GoalChoice,
+    @Body({ schema: newGoalSchema }) body: NewGoal,
   ): Promise<CurrentGoal> {
-    return this.goals.replaceGoal(user, choice);
+    return this.goals.replaceGoal(user, body);
   }
 
   @Post('preview')

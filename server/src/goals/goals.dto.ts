@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { ForecastInput } from '../forecast/engine/forecast-input.js';
 import { MAINTENANCE_TOLERANCE_KG } from '../forecast/engine/goal-progress.js';
 import { planIntake } from '../forecast/engine/intake-target.js';
-import { localDateSchema, weightKgSchema } from '../http/field-schemas.js';
+import { idSchema, localDateSchema, weightKgSchema } from '../http/field-schemas.js';
 import { createPageSchema } from '../http/pagination.js';
 import { type GoalRow, goalStatusEnum, goalTypeEnum } from './goals.table.js';
 
@@ -17,6 +17,11 @@ export const goalChoiceSchema = z
   })
   .meta({ id: 'GoalChoice' });
 export type GoalChoice = z.infer<typeof goalChoiceSchema>;
+
+export const newGoalSchema = goalChoiceSchema
+  .extend({ id: idSchema.optional().describe('A repeated id has no second effect') })
+  .meta({ id: 'NewGoal' });
+export type NewGoal = z.infer<typeof newGoalSchema>;
 
 const termsSchema = z.object({
   type: z.enum(goalTypeEnum.enumValues).meta({ id: 'GoalType' }),

@@ -27,6 +27,14 @@ export class GoalsRepository {
     return findCurrentGoalQuery(this.database, { userId }).then(requireRow);
   }
 
+  async findGoalOwnerId(id: string): Promise<string | undefined> {
+    const [goal] = await this.database.client
+      .select({ userId: goals.userId })
+      .from(goals)
+      .where(eq(goals.id, id));
+    return goal?.userId;
+  }
+
   /** Locks the member until the transaction ends, so that replacements run one after another. */
   async getCurrentGoalForUpdate(userId: string): Promise<GoalRow> {
     await this.database.client

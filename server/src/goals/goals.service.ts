@@ -8,6 +8,7 @@ import {
   type ForecastContext,
   ForecastContextService,
 } from '../forecast/forecast-context.service.js';
+import { NotFoundError } from '../http/api-error.js';
 import { type Page, type PageQuery, toPage } from '../http/pagination.js';
 import { Clock } from '../time/clock.js';
 import type { UserRow } from '../users/users.table.js';
@@ -18,6 +19,7 @@ import {
   type GoalChoice,
   type GoalPreview,
   isCelebrationDue,
+  type NewGoal,
   toCurrentGoal,
   toGoal,
 } from './goals.dto.js';
@@ -63,14 +65,18 @@ export class GoalsService {
     };
   }
 
-  async replaceGoal(user: UserRow, choice: GoalChoice): Promise<CurrentGoal> {
+  async replaceGoal(user: UserRow, { id, ...choice }: NewGoal): Promise<CurrentGoal> {
     const terms = resolveNextGoal(choice, await this.contexts.loadContext(user));
     await this.database.runInTransaction(async () => {
       const previous = await this.repository.getCurrentGoalForUpdate(user.id);
+      const ownerId = id && (await this.repository.findGoalOwnerId(id));
+      if (ownerId === user.id) return;
+      if (ownerId) throw new NotFoundError('Goal');
+
       const now = this.clock.now();
       const status = previous.status === 'reached' ? 'reached' : 'abandoned';
       await this.repository.updateCurrentGoal(previous, { status, replacedAt: now });
-      await this.repository.insertGoal({ ...terms, userId: user.id, createdAt: now });
+      await this.repository.insertGoal({ ...terms, id, userId: user.id, createdAt: now });
     });
     return this.getCurrentGoal(user);
   }

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { buildWeighIn } from '../../test/support/builders.js';
 import { startTestServer } from '../../test/support/test-server.js';
@@ -141,5 +142,23 @@ describe('POST /goals/preview', () => {
     await user.post('/goals/preview', { targetWeightKg: 72 });
 
     expect((await user.get('/goals/current')).body.targetWeightKg).toBe(75);
+  });
+});
+
+describe('POST /goals with an id', () => {
+  it('has no second effect when repeated after a later goal', async () => {
+    const user = await server.createUser();
+    const goal = { id: randomUUID(), targetWeightKg: 72 };
+    await user.post('/goals', goal);
+    await user.post('/goals', { targetWeightKg: 70 });
+
+    expect((await user.post('/goals', goal)).body.targetWeightKg).toBe(70);
+  });
+
+  it("refuses the id of another member's goal", async () => {
+    const [user, otherUser] = [await server.createUser(), await server.createUser()];
+    const { id } = (await otherUser.get('/goals/current')).body;
+
+    expect((await user.post('/goals', { id, targetWeightKg: 72 })).status).toBe(404);
   });
 });
