@@ -15,6 +15,7 @@ export type CreateWeighIn = z.infer<typeof createWeighInSchema>;
 
 export const updateWeighInSchema = createWeighInSchema
   .pick({ weightKg: true, takenAt: true })
+  .extend({ status: z.enum(['accepted', 'ignored']).describe('Decides a flagged weigh-in') })
   .partial()
   .meta({ id: 'UpdateWeighIn' });
 export type UpdateWeighIn = z.infer<typeof updateWeighInSchema>;

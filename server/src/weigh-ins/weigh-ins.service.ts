@@ -64,6 +64,7 @@ export class WeighInsService {
     const takenAt = changes.takenAt ? parseLogTime(changes.takenAt, now, 'takenAt') : undefined;
     const updated = await this.repository.updateWeighIn(user.id, id, {
       weightKg: changes.weightKg,
+      status: changes.status,
       takenAt,
       localDate: takenAt && toLocalDate(takenAt, stored.timeZone),
       editedAt: now,

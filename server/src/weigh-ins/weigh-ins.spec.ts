@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { buildWeighIn } from '../../test/support/builders.js';
+import { buildHealthWeighIn } from '../../test/support/health-builders.js';
 import { startTestServer } from '../../test/support/test-server.js';
 
 const { createUser } = await startTestServer();
@@ -88,5 +89,17 @@ describe('PATCH /weigh-ins/:id', () => {
     const { body: weighIn } = await owner.post('/weigh-ins', buildWeighIn());
 
     expect((await otherUser.patch(`/weigh-ins/${weighIn.id}`, { weightKg: 60 })).status).toBe(404);
+  });
+});
+
+describe('a flagged weigh-in', () => {
+  it('joins the trend when its status is patched to accepted', async () => {
+    const user = await createUser();
+    await user.post('/health-sync', { weighIns: [buildHealthWeighIn({ weightKg: 75 })] });
+    const [flagged] = (await user.get('/weigh-in-reviews')).body.items;
+
+    await user.patch(`/weigh-ins/${flagged.id}`, { status: 'accepted' });
+
+    expect((await user.get('/home')).body.trendKg).toBe(77.5);
   });
 });
