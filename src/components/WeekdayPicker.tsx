@@ -16,7 +16,7 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
   }
 
   return (
-    <View className="flex-row flex-wrap justify-center gap-0.75">
+    <View className="-mx-2 flex-row justify-center gap-1">
       {ISO_WEEKDAYS.map((weekday) => (
         <ChoiceChip
           key={weekday}
@@ -25,7 +25,7 @@ export function WeekdayPicker({ weekdays, onChange }: WeekdayPickerProps): React
           accessibilityLabel={formatWeekday(weekday, 'long')}
           isSelected={weekdays.includes(weekday)}
           onPress={() => toggleWeekday(weekday)}
-          className="min-w-11 px-0"
+          className="max-w-11 flex-1 px-0"
         />
       ))}
     </View>
