@@ -20,7 +20,10 @@ export function useShowToast(): (message: ToastMessage) => void {
       toast.show({
         duration: durationMs,
         component: (props) => (
-          <Toast {...props} className="bg-surface-secondary py-1.5 pr-2 pl-5">
+          <Toast
+            {...props}
+            className="border border-muted/30 bg-surface py-1.5 pr-2 pl-5 dark:bg-surface-secondary"
+          >
             <View className="min-h-11 flex-row items-center gap-2">
               <Text variant="label" tone={isError ? 'danger' : 'foreground'} className="flex-1">
                 {text}

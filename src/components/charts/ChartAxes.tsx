@@ -8,7 +8,14 @@ import { ChartLabel } from './ChartLabel';
 import { type ChartScales, listDateTicks } from './chartScales';
 
 const LABEL_HALF_WIDTH = 21;
-const MIN_TICK_SPACING = 70;
+const MIN_TICK_SPACING = 50;
+const TICK_COUNT = 4;
+
+function listSpacedTicks(scales: ChartScales): LocalDate[] {
+  const ticks = listDateTicks(scales, TICK_COUNT);
+  const tickStride = Math.ceil((ticks.length * MIN_TICK_SPACING) / scales.plot.right);
+  return ticks.filter((_date, index) => index % tickStride === 0);
+}
 
 function chooseTickFormat(ticks: LocalDate[]): Intl.DateTimeFormatOptions {
   if (ticks.every((date) => date.endsWith('-01'))) return { month: 'short' };
@@ -21,7 +28,7 @@ export function ChartAxes({ scales, today }: { scales: ChartScales; today: Local
   const { plot, weightScale, getX } = scales;
   const todayX = getX(today);
   const todayLabelX = Math.max(todayX, LABEL_HALF_WIDTH);
-  const dateTicks = listDateTicks(scales, Math.floor(plot.right / MIN_TICK_SPACING));
+  const dateTicks = listSpacedTicks(scales);
   const tickFormat = chooseTickFormat(dateTicks);
   const visibleTicks = dateTicks.filter(
     (date) =>

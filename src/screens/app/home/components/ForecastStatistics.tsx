@@ -23,7 +23,7 @@ export function ForecastStatistics({ forecast }: { forecast: Forecast }): ReactN
     <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-2 border-t border-separator pt-3">
       {!isReached && (
         <Statistic
-          className="max-w-28 grow"
+          className="grow basis-25"
           value={formatProbability(forecast.successProbability)}
           unit={percentUnit}
           label={formatHorizon(forecast.probabilityHorizon, today)}
