@@ -33,6 +33,7 @@ export default defineConfig({
   reporter: 'list',
   projects: [
     { name: 'e2e', testMatch: '*.spec.ts' },
+    { name: 'benchmark', testMatch: '*.benchmark.ts', timeout: 300_000 },
     { name: 'screens', testMatch: '*.screens.ts', timeout: 300_000 },
   ],
   use: {
