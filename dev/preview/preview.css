@@ -54,3 +54,12 @@ div:has(> .toast__root) {
 .tabular-nums > span {
   line-height: 1;
 }
+
+/* Browsers have no box-none, so the toast's full-screen container would intercept every tap. */
+.pointer-events-box-none {
+  pointer-events: none;
+}
+
+.toast__root:not(.opacity-0) {
+  pointer-events: auto;
+}
